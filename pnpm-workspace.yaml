@@ -1,0 +1,8 @@
+packages:
+  - apps/*
+  - packages/*
+nodeLinker: hoisted
+onlyBuiltDependencies:
+  - esbuild
+ignoredBuiltDependencies:
+  - unrs-resolver

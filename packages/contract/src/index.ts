@@ -1,1 +1,16 @@
-export {};
+export * from "./account";
+export * from "./api";
+export * from "./auth";
+export * from "./companies";
+export * from "./events";
+export * from "./fields";
+export * from "./limits";
+export * from "./media";
+export * from "./money";
+export * from "./notifications";
+export * from "./passkeys";
+export * from "./people";
+export * from "./products";
+export * from "./roles";
+export * from "./route";
+export * from "./team";

@@ -1,0 +1,97 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { z } from "zod";
+import { byId, instant, mediaUrl, priceCents, requiredText, text } from "./fields";
+import { companyTypes } from "./roles";
+import { defineRoutes } from "./route";
+
+const notAVatNumber = "A VAT number has 8 to 15 letters and digits.";
+const vatNumber = z
+  .string(notAVatNumber)
+  .overwrite((typed) => typed.replace(/[\s./-]/g, "").toUpperCase())
+  .regex(/^[A-Z0-9]{8,15}$/, notAVatNumber);
+
+function toE164(typed: string): string | undefined {
+  const parsed = parsePhoneNumberFromString(typed.trim().replace(/^00/, "+"), { extract: false });
+  return parsed?.isPossible() && !parsed.ext ? parsed.number : undefined;
+}
+
+const notAPhone = "Enter the number with its country code, such as +39 02 1234 5678.";
+const phone = z
+  .string(notAPhone)
+  .overwrite((typed) => toE164(typed) ?? "")
+  .min(1, notAPhone);
+
+/** What a supplier tells its customers about delivery. It is shown, never enforced. */
+export const deliveryTerms = z.object({
+  deliveryArea: text(200),
+  /** ISO weekdays: 1 is Monday. */
+  deliveryDays: z
+    .array(z.int().min(1).max(7))
+    .max(7)
+    .overwrite((days) => [...new Set(days)].sort()),
+  cutoffTime: z
+    .string()
+    .overwrite((typed) => typed.trim().replace(/[.,h]/, ":").padStart(5, "0"))
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time, such as 16:30.")
+    .nullable(),
+  minimumOrderCents: priceCents.nullable(),
+});
+export type DeliveryTerms = z.output<typeof deliveryTerms>;
+
+const requiredProfile = z.object({
+  name: requiredText(120, "Enter the company's name."),
+  vatNumber,
+  address: requiredText(300, "Enter the address."),
+  phone,
+});
+const optionalProfile = deliveryTerms.extend({ description: text(2_000), logoUrl: mediaUrl.nullable() }).partial();
+
+export const companyProfile = requiredProfile.extend(optionalProfile.shape);
+export const newCompany = companyProfile.extend({ type: z.enum(companyTypes, "Choose customer or supplier.") });
+
+/** A company as it is named on a card or row. */
+export const companyBrief = z.object({ id: z.string(), name: z.string(), logoUrl: z.string().nullable() });
+export type CompanyBrief = z.output<typeof companyBrief>;
+
+export const company = companyBrief.extend({
+  type: z.enum(companyTypes),
+  vatNumber: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  description: z.string(),
+  deliveryArea: z.string(),
+  deliveryDays: z.array(z.number()),
+  cutoffTime: z.string().nullable(),
+  minimumOrderCents: z.number().nullable(),
+  createdAt: instant,
+});
+export type Company = z.output<typeof company>;
+
+export const companyRoutes = defineRoutes({
+  createCompany: {
+    method: "POST",
+    path: "/companies",
+    summary: "Create a company, with the caller as its owner",
+    access: "user",
+    idempotent: true,
+    body: newCompany,
+    response: company,
+  },
+  getCompany: {
+    method: "GET",
+    path: "/companies/:id",
+    summary: "The profile of the caller's company",
+    access: "member",
+    params: byId,
+    response: company,
+  },
+  updateCompany: {
+    method: "PATCH",
+    path: "/companies/:id",
+    summary: "Edit the profile of the caller's company",
+    access: "manageCompany",
+    params: byId,
+    body: companyProfile.partial(),
+    response: company,
+  },
+});

@@ -1,0 +1,13 @@
+import type { Notification } from "./notifications";
+
+/** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
+export type ServerEvents = {
+  "notification:new": (notification: Notification) => void;
+  /** Notifications were read on another device, reworded or withdrawn. */
+  "notification:changed": () => void;
+  /** The user's invitations or memberships changed, or the profile or team of one of their companies. */
+  "company:updated": (change: { companyId: string }) => void;
+};
+
+/** What a client may send. */
+export type ClientEvents = Record<never, never>;

@@ -1,0 +1,31 @@
+const megabyte = 1024 * 1024;
+
+export const limits = {
+  jsonBodyBytes: megabyte,
+  pageSize: 100,
+  codeMinutes: 10,
+  codeTries: 5,
+  sessionIdleDays: 90,
+  invitationDays: 7,
+  deletionGraceDays: 14,
+  /** Counts shown on a badge stop here, so that they cost the same for every user. */
+  badgeCount: 100,
+  searchCharacters: 200,
+  orderLines: 500,
+  quantity: 9_999,
+  /** Keeps the largest possible order total an exact JavaScript integer. */
+  priceCents: 100_000_000,
+  productImages: 6,
+  postCharacters: 2_000,
+  postImages: 6,
+  commentCharacters: 1_000,
+  imageBytes: 25 * megabyte,
+  imagePixels: 100_000_000,
+  imageLongEdge: 1_600,
+  videoBytes: 50 * megabyte,
+  videoSeconds: 60,
+  unusedMediaDays: 7,
+  priceListBytes: 10 * megabyte,
+  priceListUnpackedBytes: 100 * megabyte,
+  priceListRows: 50_000,
+} as const;

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { colors, inks, radii, sizes, space } from "@/src/lib/theme";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof looks;
+  size?: keyof typeof measures;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** What a screen reader says, when the label alone is ambiguous. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+const looks = {
+  solid: { fill: colors.blue, pressed: colors.bluePressed, border: colors.blue, ink: "onDark" },
+  wash: { fill: colors.blueWash, pressed: colors.blueWashPressed, border: colors.blueBorder, ink: "blue" },
+  outline: { fill: colors.card, pressed: colors.recessed, border: colors.borderFirm, ink: "main" },
+  plain: { fill: "transparent", pressed: colors.recessed, border: "transparent", ink: "blue" },
+  danger: { fill: colors.redWash, pressed: colors.redWashPressed, border: colors.redBorder, ink: "red" },
+} as const;
+
+const measures = {
+  sm: { box: { minHeight: sizes.tap, paddingHorizontal: space.lg }, font: "smallBold" },
+  md: { box: { minHeight: sizes.control, paddingHorizontal: space.xl }, font: "bold" },
+  lg: { box: { minHeight: 56, paddingHorizontal: space.xxl }, font: "leadBold" },
+} as const;
+
+export function Button(props: Props): ReactElement {
+  const { label, onPress, variant = "solid", size = "md", icon, busy, disabled, spokenLabel, style } = props;
+  const look = looks[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        measures[size].box,
+        { backgroundColor: pressed ? look.pressed : look.fill, borderColor: look.border },
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {busy ? <ActivityIndicator aria-hidden size={16} color={inks[look.ink]} /> : null}
+      {icon && !busy ? <Icon name={icon} size={16} tone={look.ink} /> : null}
+      <Text variant={measures[size].font} tone={look.ink} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.6 },
+});

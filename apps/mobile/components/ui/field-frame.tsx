@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { space } from "@/src/lib/theme";
+import { Text } from "./text";
+
+export type FieldFrameProps = {
+  label: string;
+  required?: boolean;
+  help?: string;
+  error?: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+type Props = FieldFrameProps & { children: ReactNode; noteId?: string; counter?: string };
+
+/** The label above any form control, and its help or error below. */
+export function FieldFrame(props: Props): ReactElement {
+  const { label, required, help, error, hideLabel, style, children, noteId, counter } = props;
+  return (
+    <View style={style}>
+      {hideLabel ? null : (
+        <Text aria-hidden variant="overline" tone="second" style={styles.label}>
+          {label}
+          {required ? (
+            <Text variant="overline" tone="red">
+              {" *"}
+            </Text>
+          ) : null}
+        </Text>
+      )}
+      {children}
+      {error || help || counter ? (
+        <View style={styles.notes}>
+          <Text
+            id={noteId}
+            role={error ? "alert" : undefined}
+            variant="small"
+            tone={error ? "red" : "faint"}
+            style={styles.note}
+          >
+            {error ?? help}
+          </Text>
+          {counter ? (
+            <Text variant="small" tone="faint">
+              {counter}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: space.sm },
+  notes: { flexDirection: "row", gap: space.md, marginTop: space.xs },
+  note: { flex: 1 },
+});

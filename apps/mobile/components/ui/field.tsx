@@ -1,0 +1,82 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { colors, fonts, radii, sizes, space } from "@/src/lib/theme";
+import { FieldFrame, type FieldFrameProps } from "./field-frame";
+import { Text } from "./text";
+
+export type FieldProps = FieldFrameProps &
+  Omit<TextInputProps, "style"> & {
+    ref?: Ref<TextInput>;
+    /** Fixed text before the value, such as a currency sign. */
+    prefix?: string;
+    /** A control inside the box, such as a scan button. */
+    trailing?: ReactNode;
+    /** Shows "12 / 2,000" without cutting off what is typed or pasted. */
+    countTo?: number;
+    inputStyle?: TextInputProps["style"];
+  };
+
+/** A labelled text input. Inside react-hook-form, use `FormField`. */
+export function Field(props: FieldProps): ReactElement {
+  const { label, required, help, error, hideLabel, style, prefix, trailing, countTo, inputStyle, ...input } = props;
+  const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  const counter = countTo
+    ? `${(input.value?.length ?? 0).toLocaleString("en")} / ${countTo.toLocaleString("en")}`
+    : undefined;
+  return (
+    <FieldFrame {...{ label, required, help, error, hideLabel, style, noteId, counter }}>
+      <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
+        {prefix ? (
+          <Text tone="second" style={styles.prefix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || help ? noteId : undefined}
+          accessibilityHint={error ?? (required ? "Required" : help)}
+          placeholderTextColor={colors.textFaint}
+          maxFontSizeMultiplier={2}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderField,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.blue, boxShadow: `0 0 0 3px ${colors.blueBorder}` },
+  invalid: { borderColor: colors.red },
+  prefix: { marginLeft: space.lg, marginRight: -space.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    paddingHorizontal: space.lg,
+    fontSize: fonts.body.fontSize,
+    fontWeight: fonts.body.fontWeight,
+    color: colors.text,
+  },
+  multiline: { minHeight: 96, paddingVertical: 14, lineHeight: fonts.body.lineHeight, textAlignVertical: "top" },
+});

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useMemo, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { colors, space } from "@/src/lib/theme";
+import { keyboardBehaviour } from "./page";
+import { DOCK_INSET, SearchDock, useDockScroll } from "./search-dock";
+import type { SearchFieldProps } from "./search-field";
+import { LoadFailed, Loading, QueryPlaceholder } from "./states";
+
+type Query<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+
+type Props<Item> = Omit<FlashListProps<Item>, "data" | "keyExtractor" | "onRefresh"> & {
+  keyExtractor: (item: Item) => string;
+  /** Completes "Loading …" and "Could not load …". */
+  what: string;
+  empty: ReactElement | null;
+  /** Scrolls with the rows, with 12 between its children. */
+  header?: ReactNode;
+  search?: SearchFieldProps;
+  /** Refreshes whatever else the page shows, along with the query. */
+  onRefresh?: () => Promise<unknown>;
+  gap?: number;
+  ref?: Ref<FlashListRef<Item>>;
+} & (
+    | { query: Query<Item>; items?: undefined }
+    /** `items` replaces the query's own rows, for a list that mixes in others or filters them. */
+    | { query: Query<unknown>; items: readonly Item[] | undefined }
+  );
+
+/** A recycling list over an infinite query. It pages, refreshes, and shows the empty, loading and failed states. */
+export function PagedList<Item>(props: Props<Item>): ReactElement {
+  const {
+    query,
+    items,
+    keyExtractor,
+    what,
+    empty,
+    header,
+    search,
+    onRefresh,
+    onScroll,
+    gap = space.md,
+    ...list
+  } = props;
+  const pull = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const dock = useDockScroll();
+  const pages = (query as Query<Item>).data?.pages;
+  // A row that moved between two fetches can be on two pages.
+  const rows = useMemo(
+    () =>
+      items ?? [...new Map(pages?.flatMap((page) => page.items).map((item) => [keyExtractor(item), item])).values()],
+    [items, pages, keyExtractor],
+  );
+  const Separator = useMemo(() => separatorOf(gap), [gap]);
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError && !query.isPlaceholderData) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <View style={styles.list}>
+      {search ? <SearchDock {...search} hidden={dock.hidden} /> : null}
+      <FlashList
+        data={rows}
+        keyExtractor={keyExtractor}
+        {...keyboardBehaviour}
+        {...pull}
+        progressViewOffset={search ? DOCK_INSET : 0}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={0.4}
+        onEndReached={handleEndReached}
+        onScroll={(event) => {
+          if (search) {
+            dock.onScroll(event);
+          }
+          onScroll?.(event);
+        }}
+        contentContainerStyle={search ? styles.contentUnderDock : styles.content}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={pages ? empty : <QueryPlaceholder what={what} query={query} />}
+        ListFooterComponent={<ListEnd what={what} query={query} />}
+        {...list}
+      />
+    </View>
+  );
+}
+
+function ListEnd({ what, query }: { what: string; query: Query<unknown> }): ReactElement | null {
+  if (query.isFetchingNextPage) {
+    return <Loading what={`more ${what}`} />;
+  }
+  return query.isFetchNextPageError ? (
+    <LoadFailed what={`more ${what}`} error={query.error} onRetry={() => void query.fetchNextPage()} />
+  ) : null;
+}
+
+function separatorOf(height: number): () => ReactElement {
+  return function Separator() {
+    return <View style={{ height }} />;
+  };
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
+  content: { padding: space.lg, paddingBottom: space.xxl },
+  contentUnderDock: { padding: space.lg, paddingTop: DOCK_INSET, paddingBottom: space.xxl },
+  header: { gap: space.md, paddingBottom: space.md },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { colors, fonts, radii, shadows, space } from "@/src/lib/theme";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+
+export type SearchFieldProps = Pick<
+  TextInputProps,
+  "onFocus" | "onBlur" | "onSubmitEditing" | "autoFocus" | "maxLength" | "placeholder"
+> & {
+  /** Spoken, and shown while the field is empty. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A control at the end, such as a scan button. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+export function SearchField({ label, trailing, ...input }: SearchFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused]}>
+      <Icon name="search" size={16} tone={focused ? "blue" : "faint"} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textFaint}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={styles.input}
+      />
+      {input.value ? (
+        <IconButton icon="x" label="Clear search" variant="plain" size="sm" onPress={() => input.onChangeText("")} />
+      ) : null}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: 2,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderFirm,
+    backgroundColor: colors.card,
+    ...shadows.dock,
+  },
+  focused: { borderColor: colors.blue, boxShadow: `0 0 0 3px ${colors.blueBorder}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 46,
+    paddingHorizontal: space.sm,
+    fontSize: fonts.body.fontSize,
+    fontWeight: fonts.body.fontWeight,
+    color: colors.text,
+  },
+});

@@ -21,7 +21,7 @@ export function Avatar({ id, name, url, size = 36 }: Props): ReactElement {
         {firstLetters(name)}
       </Text>
       {url ? (
-        <Image source={mediaUrl(url, "thumb")} recyclingKey={url} accessibilityLabel="" style={styles.picture} />
+        <Image source={mediaUrl(url, "small")} recyclingKey={url} accessibilityLabel="" style={styles.picture} />
       ) : null}
     </View>
   );

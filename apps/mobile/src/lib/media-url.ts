@@ -1,6 +1,7 @@
+import { sizedUrl, type ImageSize } from "@larder/contract";
 import { serverAddress } from "./server-address";
 
-/** The loadable address of a stored file, or of a file that is still on this device. */
-export function mediaUrl(url: string, size: "thumb" | "medium" | "full" = "full"): string {
-  return url.startsWith("/") ? `${serverAddress()}${url}${size === "full" ? "" : `?size=${size}`}` : url;
+/** The loadable address of a stored file, or of one that is still on this device. Lists pass a `size`. */
+export function mediaUrl(url: string, size?: ImageSize): string {
+  return url.startsWith("/") ? serverAddress() + (size ? sizedUrl(url, size) : url) : url;
 }

@@ -1,0 +1,2 @@
+export { FirstCompanyScreen } from "./first-company-screen";
+export { InvitationOffers, useOwnInvitations } from "./invitation-offers";

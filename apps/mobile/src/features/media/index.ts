@@ -1,0 +1,3 @@
+export { Picture } from "./picture";
+export { PictureField } from "./picture-field";
+export { PictureGridField } from "./picture-grid-field";

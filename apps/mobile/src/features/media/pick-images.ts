@@ -1,0 +1,52 @@
+import { limits } from "@larder/contract";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import type { LocalFile } from "@/src/lib/transport";
+
+export type LocalImage = LocalFile & { width: number; height: number };
+
+export type Picked = { status: "picked"; images: LocalImage[] } | { status: "cancelled" | "denied" | "failed" };
+
+const JPEG_QUALITY = 0.88;
+
+/** Asks for photo access, lets the user choose up to `limit` pictures, and makes each ready to upload. */
+export async function pickImages(limit: number): Promise<Picked> {
+  try {
+    if (!(await requestMediaLibraryPermissionsAsync()).granted) {
+      return { status: "denied" };
+    }
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ["images"],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    });
+    if (!assets) {
+      return { status: "cancelled" };
+    }
+    // One at a time, since a decoded photo takes tens of megabytes.
+    const images: LocalImage[] = [];
+    for (const { uri } of assets.slice(0, limit)) {
+      images.push(await shrinkImage(uri));
+    }
+    return { status: "picked", images };
+  } catch {
+    return { status: "failed" };
+  }
+}
+
+/** Re-encodes as JPEG, which also converts HEIC, at no more than the long-edge limit. */
+export async function shrinkImage(uri: string): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri);
+  // Measured after decoding, because a picker's width and height can ignore the photo's orientation.
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > limits.imageLongEdge) {
+    const edge = image.width >= image.height ? "width" : "height";
+    image.release();
+    image = await context.resize({ [edge]: limits.imageLongEdge }).renderAsync();
+  }
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  return { uri: saved.uri, width: saved.width, height: saved.height, name: "photo.jpg", mimeType: "image/jpeg" };
+}

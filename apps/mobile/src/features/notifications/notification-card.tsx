@@ -1,0 +1,82 @@
+import type { Notification, NotificationCategory } from "@larder/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { switchCompany, useSession } from "@/src/features/session";
+import { formatAgo } from "@/src/lib/dates";
+import { colors, hues, radii, space, type Hue } from "@/src/lib/theme";
+import { markRead } from "./notification-queries";
+
+const looks: Record<NotificationCategory, { icon: IconName; hue: Hue }> = {
+  order: { icon: "clipboard", hue: "blue" },
+  interaction: { icon: "message-circle", hue: "green" },
+  content: { icon: "image", hue: "amber" },
+  recommendation: { icon: "star", hue: "amber" },
+};
+
+const folders: Record<Notification["targetType"], string> = {
+  order: "orders",
+  post: "posts",
+  thread: "threads",
+  product: "products",
+};
+
+export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+  const { id, title, body, read, category, createdAt, targetType, targetId, commentId } = notification;
+  const { me, companyId } = useSession();
+  const company = me?.memberships.find((own) => own.companyId === notification.companyId)?.company;
+  const elsewhere = notification.companyId !== companyId;
+  const hue = hues[read ? "grey" : looks[category].hue];
+  const footnote = [formatAgo(createdAt), elsewhere && company?.name].filter(Boolean).join(" · ");
+
+  function handlePress(): void {
+    const target = `/${folders[targetType]}/${targetId}${commentId ? `?comment=${commentId}` : ""}`;
+    if (!read) {
+      void markRead(id);
+    }
+    if (!company) {
+      showToast("You are no longer a member of that company.", "info");
+    } else if (elsewhere) {
+      void switchCompany(company.id, target).then(() => showToast(`Switched to ${company.name}`, "info"));
+    } else {
+      router.push(target);
+    }
+  }
+
+  return (
+    <Card
+      onPress={handlePress}
+      spokenLabel={`${read ? "" : "Unread: "}${title}. ${body} ${footnote}`}
+      style={styles.card}
+    >
+      <View style={[styles.tile, { backgroundColor: hue.wash }]}>
+        <Icon name={looks[category].icon} color={hue.ink} />
+      </View>
+      <View style={styles.words}>
+        <Text variant={read ? "body" : "bold"} numberOfLines={2}>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="small" tone="second" numberOfLines={3}>
+            {body}
+          </Text>
+        ) : null}
+        <Text variant="small" tone="faint" numberOfLines={1}>
+          {footnote}
+        </Text>
+      </View>
+      {read ? null : <View style={styles.dot} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "flex-start", gap: space.md },
+  tile: { width: 40, height: 40, alignItems: "center", justifyContent: "center", borderRadius: radii.md },
+  words: { flex: 1, gap: 2 },
+  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.full, backgroundColor: colors.blue },
+});

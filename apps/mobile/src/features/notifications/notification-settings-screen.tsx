@@ -1,0 +1,54 @@
+import { api, notificationCategories, type NotificationCategory } from "@larder/contract";
+import type { ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { Card } from "@/components/ui/card";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { QueryPlaceholder } from "@/components/ui/states";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { showFailure } from "@/components/ui/toast";
+import { createInstantWrite } from "@/src/lib/instant-write";
+import { invalidate, updateCached } from "@/src/lib/query-client";
+import { request } from "@/src/lib/request";
+import { useApiQuery } from "@/src/lib/use-api";
+
+const wording: Record<NotificationCategory, { label: string; detail: string }> = {
+  order: { label: "Orders", detail: "New orders and changes of status. Suppliers also get new orders by e-mail." },
+  interaction: { label: "Comments and reactions", detail: "Questions, replies and reactions to posts." },
+  content: { label: "Supplier news", detail: "New posts, and favorites that are back in stock." },
+  recommendation: { label: "Recommendations", detail: "At most one product a day." },
+};
+
+const switches = createInstantWrite({
+  send: (category, on: boolean) => request(api.updateNotificationPrefs, { body: { [category]: on } }),
+  onSaved: (category, on) => {
+    updateCached(api.getNotificationPrefs, (prefs) => ({ ...prefs, [category]: on }));
+    return invalidate(api.getNotificationPrefs);
+  },
+  onFailed: showFailure,
+});
+
+export function NotificationSettingsScreen(): ReactElement {
+  const query = useApiQuery(api.getNotificationPrefs);
+  const prefs = query.data;
+  return (
+    <Page>
+      <BackRow fallback="/notifications" />
+      <PageHeading overline="Account" title="Notification settings" detail="These hold for all your companies." />
+      <Card gap={4}>
+        {prefs ? (
+          notificationCategories.map((category) => (
+            <CategorySwitch key={category} category={category} saved={prefs[category]} />
+          ))
+        ) : (
+          <QueryPlaceholder what="your settings" query={query} />
+        )}
+      </Card>
+    </Page>
+  );
+}
+
+function CategorySwitch({ category, saved }: { category: NotificationCategory; saved: boolean }): ReactElement {
+  const on = switches.useValue(category, saved);
+  return <SwitchRow {...wording[category]} value={on} onChange={(next) => switches.set(category, next)} />;
+}

@@ -1,0 +1,45 @@
+import { limits } from "@larder/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { TopBarSlot } from "@/components/layout/top-bar";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { PageHeading } from "@/components/ui/page-heading";
+import { PagedList } from "@/components/ui/paged-list";
+import { Empty } from "@/components/ui/states";
+import { useActing } from "@/src/features/session";
+import { NotificationCard } from "./notification-card";
+import { markRead, useNotifications, useUnreadCount } from "./notification-queries";
+
+const whatArrives = {
+  customer: "Order updates, replies and your suppliers' news will appear here.",
+  supplier: "New orders, comments and reactions will appear here.",
+};
+
+export function NotificationsScreen(): ReactElement {
+  const { company } = useActing();
+  const notifications = useNotifications();
+  const unread = useUnreadCount();
+  const summary = unread > 0 ? `${unread}${unread >= limits.badgeCount ? " or more" : ""} unread` : "Nothing unread";
+
+  return (
+    <>
+      <TopBarSlot>
+        {unread > 0 ? <Button label="Mark all read" variant="wash" size="sm" onPress={() => void markRead()} /> : null}
+        <IconButton
+          icon="sliders"
+          label="Notification settings"
+          onPress={() => router.push("/account/notifications")}
+        />
+      </TopBarSlot>
+      <PagedList
+        query={notifications}
+        what="notifications"
+        keyExtractor={(notification) => notification.id}
+        renderItem={({ item }) => <NotificationCard notification={item} />}
+        header={<PageHeading overline="Inbox" title="Notifications" detail={notifications.data && summary} />}
+        empty={<Empty icon="bell" title="No notifications yet" message={whatArrives[company.type]} />}
+      />
+    </>
+  );
+}

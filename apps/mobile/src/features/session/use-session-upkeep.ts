@@ -1,0 +1,48 @@
+import { api } from "@larder/contract";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useIdentity } from "@/src/lib/identity";
+import { connectLive, reconnectLive, useLiveEvent } from "@/src/lib/live";
+import { watchConnection } from "@/src/lib/online";
+import { catchUp, invalidate } from "@/src/lib/query-client";
+import { request } from "@/src/lib/request";
+import { refreshQuietly, restoreSession } from "./session-store";
+
+/** Restores the session, holds its socket open, and catches up after every gap. Mounted once, at the root. */
+export function useSessionUpkeep(): void {
+  const token = useIdentity((identity) => identity.token);
+
+  useEffect(() => void restoreSession(), []);
+
+  useEffect(() => {
+    if (!token) {
+      return;
+    }
+    function refetchAll(): void {
+      refreshQuietly();
+      catchUp();
+    }
+    const stopWatching = watchConnection(
+      () => request(api.health),
+      () => {
+        reconnectLive();
+        refetchAll();
+      },
+    );
+    // Asking who we are tells a dropped line from an ended session.
+    const disconnect = connectLive(token, { onConnect: refetchAll, onDrop: refreshQuietly });
+    const appState = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+    refreshQuietly();
+    return () => {
+      stopWatching();
+      disconnect();
+      appState.remove();
+    };
+  }, [token]);
+
+  useLiveEvent("company:updated", () => {
+    refreshQuietly();
+    void invalidate(api.listOwnInvitations, api.listMembers, api.listInvitations);
+  });
+}

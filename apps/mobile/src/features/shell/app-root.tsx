@@ -1,0 +1,26 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { DefaultTheme, Slot, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { Column } from "@/components/layout/column";
+import { ToastHost } from "@/components/ui/toast";
+import { useSessionUpkeep } from "@/src/features/session";
+import { queryClient } from "@/src/lib/query-client";
+import { colors } from "@/src/lib/theme";
+
+const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+export function AppRoot(): ReactElement {
+  useSessionUpkeep();
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="dark" />
+        <Column>
+          <Slot />
+        </Column>
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import { Redirect, useUnstableGlobalHref } from "expo-router";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { ActingContext, actingIn, useSession } from "@/src/features/session";
+import { Frame } from "./frame";
+
+/** Lets a member through to the frame. Everyone else, and every change of company, goes by way of the root address. */
+export function FrameGate(): ReactElement | null {
+  return useSession((session) => session.loaded) ? <LoadedGate /> : null;
+}
+
+function LoadedGate(): ReactElement {
+  const me = useSession((session) => session.me);
+  const companyId = useSession((session) => session.companyId);
+  const acting = useMemo(() => actingIn(me, companyId), [me, companyId]);
+  const href = useUnstableGlobalHref();
+  const [arrival] = useState({ companyId, href });
+
+  useEffect(() => {
+    useSession.setState({ destination: arrival.companyId ? null : arrival.href });
+  }, [arrival]);
+
+  if (!acting || companyId !== arrival.companyId) {
+    return <Redirect href="/" />;
+  }
+  return (
+    <ActingContext value={acting}>
+      <Frame />
+    </ActingContext>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { OfflineStrip } from "@/components/layout/offline-strip";
+import { TopBar } from "@/components/layout/top-bar";
+import { useOnline } from "@/src/lib/online";
+import { useRememberRoute } from "./last-route";
+import { LiveUpdates } from "./live-updates";
+import { ProfileButton } from "./profile-button";
+import { TabBar } from "./tab-bar";
+
+/** The two bars around every signed-in screen. */
+export function Frame(): ReactElement {
+  const online = useOnline();
+  useRememberRoute();
+  return (
+    <>
+      <LiveUpdates />
+      <TopBar leading={<ProfileButton />} />
+      {online ? null : <OfflineStrip />}
+      <View role="main" style={styles.screen}>
+        <Stack screenOptions={{ headerShown: false, animation: "none" }} />
+      </View>
+      <TabBar />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

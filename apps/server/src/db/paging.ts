@@ -1,0 +1,50 @@
+import type { Page } from "@larder/contract";
+import { asc, desc, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
+import { invalid } from "../platform/errors";
+
+/** A moment in a cursor. PostgreSQL has no year zero. */
+export const cursorInstant = z.iso.datetime().refine((moment) => !moment.startsWith("0000"));
+
+/** The usual cursor: a moment and an id that breaks ties. */
+export const timeKey = z.tuple([cursorInstant, z.guid()]);
+
+/** The key in a cursor, or undefined on the first page. A cursor that this server did not make gets 422. */
+export function readCursor<Key>(schema: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
+  if (!cursor) {
+    return undefined;
+  }
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString(), refuseNul));
+  } catch {
+    throw invalid({ cursor: "This cursor is not valid. Start again from the first page." });
+  }
+}
+
+function refuseNul(_key: string, value: unknown): unknown {
+  if (typeof value === "string" && value.includes("\0")) {
+    throw new Error("PostgreSQL text cannot hold NUL.");
+  }
+  return value;
+}
+
+/** Makes a page of rows that were fetched with `limit + 1`. */
+export function toPage<Row>(fetched: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
+  const items = fetched.slice(0, limit);
+  const last = fetched.length > limit ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString("base64url") : null };
+}
+
+/** The condition and order that page by time. Back them with an ascending index that ends in the two columns. */
+export function byTime(
+  first: "newest" | "oldest",
+  [time, id]: [SQLWrapper, SQLWrapper],
+  cursor: string | undefined,
+): { after: SQL | undefined; order: SQL[] } {
+  const key = readCursor(timeKey, cursor);
+  const [direction, comparison] = first === "newest" ? [desc, sql`<`] : [asc, sql`>`];
+  return {
+    after: key && sql`(${time}, ${id}) ${comparison} (${key[0]}::timestamptz, ${key[1]}::uuid)`,
+    order: [direction(time), direction(id)],
+  };
+}

@@ -1,0 +1,41 @@
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Db } from "./engine";
+
+/** Runs raw SQL. Timestamps come back as PostgreSQL prints them: see `toInstant`. */
+export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** Like `inArray`, but one parameter, so the statement is the same for any number of values. */
+export function anyOf(column: SQLWrapper, values: readonly unknown[] | SQLWrapper): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+}
+
+/** The row of a statement that always gives one. */
+export function only<Row>([row]: readonly Row[]): Row {
+  if (row === undefined) {
+    throw new Error("The statement gave no row.");
+  }
+  return row;
+}
+
+/**
+ * Builds a hot query once per connection, where Drizzle would build it on every call.
+ *
+ * @example const byId = prepared((db) => db.select().from(users).where(eq(users.id, sql.placeholder("id"))));
+ */
+export function prepared<Result>(
+  build: (db: Db) => { prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Result> } },
+): (db: Db, values: Record<string, unknown>) => Promise<Result> {
+  const built = new WeakMap<Db, ReturnType<ReturnType<typeof build>["prepare"]>>();
+  return (db, values) => {
+    const query = built.get(db) ?? build(db).prepare("");
+    built.set(db, query);
+    return query.execute(values);
+  };
+}
+
+/** The SQLSTATE of a failed statement, such as 23505 for a duplicate. */
+export function sqlState(error: unknown): string | undefined {
+  return (error as { cause?: { code?: string } } | null)?.cause?.code;
+}

@@ -1,0 +1,71 @@
+import { companyTypes, roles } from "@larder/contract";
+import { sql } from "drizzle-orm";
+import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { instant } from "./columns";
+import { users } from "./people";
+
+export const companies = pgTable(
+  "companies",
+  {
+    id: uuid().primaryKey(),
+    type: text({ enum: companyTypes }).notNull(),
+    name: text().notNull(),
+    vatNumber: text().notNull(),
+    address: text().notNull(),
+    phone: text().notNull(),
+    description: text().notNull().default(""),
+    logoUrl: text(),
+    deliveryArea: text().notNull().default(""),
+    deliveryDays: integer().array().notNull().default([]),
+    cutoffTime: text(),
+    minimumOrderCents: integer(),
+    createdAt: instant().notNull(),
+    /** Set when its last member is erased. A closed company is listed nowhere, but its orders stay. */
+    closedAt: instant(),
+  },
+  (table) => [index().on(table.type, table.name, table.id)],
+);
+
+export const memberships = pgTable(
+  "memberships",
+  {
+    id: uuid().primaryKey(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text({ enum: roles }).notNull(),
+    status: text({ enum: ["active", "removed"] }).notNull(),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.companyId, table.userId), index().on(table.userId)],
+);
+
+export const invitations = pgTable(
+  "invitations",
+  {
+    id: uuid().primaryKey(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    email: text().notNull(),
+    role: text({ enum: roles }).notNull(),
+    token: text().notNull().unique(),
+    /** A pending invitation past `expiresAt` is shown as expired. */
+    status: text({ enum: ["pending", "accepted", "revoked"] }).notNull(),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.companyId, table.createdAt, table.id),
+    index().on(table.email),
+    uniqueIndex("invitations_one_pending")
+      .on(table.companyId, table.email)
+      .where(sql`${table.status} = 'pending'`),
+  ],
+);

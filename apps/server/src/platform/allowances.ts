@@ -1,0 +1,37 @@
+import { eq, sql } from "drizzle-orm";
+import { allowances } from "../db/schema";
+import { shift } from "./clock";
+import { tooMany } from "./errors";
+import { digest } from "./ids";
+import type { Work } from "./work";
+
+/** A limit that all servers count together. Its window opens at the first use. */
+export type Allowance = { key: string; most: number; windowMs: number; refusal: string };
+
+/** Takes from an allowance in one statement, so that parallel requests cannot overdraw it, or refuses with 429. */
+export async function spend({ db, now }: Work, { key, most, windowMs, refusal }: Allowance, amount = 1): Promise<void> {
+  const resetsAt = shift(now, windowMs);
+  const lapsed = sql`${allowances.resetsAt} <= ${now}`;
+  const used = sql`case when ${lapsed} then 0 else ${allowances.used} end + ${amount}`;
+  const granted =
+    amount <= most &&
+    (await db
+      .insert(allowances)
+      .values({ keyHash: digest(key), used: amount, resetsAt })
+      .onConflictDoUpdate({
+        target: allowances.keyHash,
+        set: { used, resetsAt: sql`case when ${lapsed} then ${resetsAt} else ${allowances.resetsAt} end` },
+        setWhere: sql`${used} <= ${most}`,
+      })
+      .returning());
+  if (!granted || granted.length === 0) {
+    throw tooMany(refusal);
+  }
+}
+
+export async function refund({ db }: Work, { key }: Allowance): Promise<void> {
+  await db
+    .update(allowances)
+    .set({ used: sql`${allowances.used} - 1` })
+    .where(eq(allowances.keyHash, digest(key)));
+}

@@ -1,0 +1,33 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { invalid, Refusal, tooLarge } from "../platform/errors";
+
+const mostFields = 50;
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body } = toRefusal(error);
+  if (status === 500) {
+    request.log.error({ err: error }, "A request failed");
+  }
+  void reply.status(status).send(body);
+}
+
+function toRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const fields: Record<string, string> = {};
+    for (const { instancePath, message } of error.validation.slice(0, mostFields)) {
+      fields[instancePath.slice(1).replaceAll("/", ".") || "body"] ??= message ?? "This is not valid.";
+    }
+    return invalid(fields);
+  }
+  if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    return tooLarge("A request's JSON can be at most 1 MB.");
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(error.statusCode, { code: "bad_request", message: error.message });
+  }
+  return new Refusal(500, { code: "server_error", message: "Something went wrong on the server. Try again." });
+}

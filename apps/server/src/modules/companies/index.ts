@@ -1,0 +1,9 @@
+import type { Module } from "../../platform/endpoint";
+import { invitationEndpoints } from "./invitations";
+import { profileEndpoints } from "./profile";
+import { teamEndpoints } from "./team";
+
+export { memberRooms, membershipsOf } from "./members";
+export { removeErasedMember } from "./team-rules";
+
+export const companiesModule: Module = { endpoints: [...profileEndpoints, ...teamEndpoints, ...invitationEndpoints] };

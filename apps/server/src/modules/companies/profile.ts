@@ -1,0 +1,76 @@
+import { api, type Company } from "@larder/contract";
+import { eq } from "drizzle-orm";
+import { only } from "../../db/queries";
+import { companies, memberships } from "../../db/schema";
+import { endpoint, type Actor } from "../../platform/endpoint";
+import { notFound } from "../../platform/errors";
+import { creation } from "../../platform/idempotency";
+import { newId } from "../../platform/ids";
+import type { Work } from "../../platform/work";
+import { attachMedia } from "../media";
+import { announceCompanyChange } from "./members";
+
+async function loadCompany({ db }: Work, id: string): Promise<Company> {
+  return only(await db.select().from(companies).where(eq(companies.id, id)));
+}
+
+function ownCompanyId(actor: Actor, id: string): string {
+  if (id !== actor.companyId) {
+    throw notFound("company");
+  }
+  return id;
+}
+
+async function attachLogo(
+  work: Work,
+  companyId: string,
+  userId: string,
+  logoUrl: string | null | undefined,
+): Promise<void> {
+  if (logoUrl !== undefined) {
+    await attachMedia(work, {
+      holderId: companyId,
+      urls: logoUrl ? [logoUrl] : [],
+      from: { companyId, userId },
+      field: "logoUrl",
+    });
+  }
+}
+
+export const profileEndpoints = [
+  creation(api.createCompany, {
+    async create(call, id) {
+      const { db, now, actor, body } = call;
+      await attachLogo(call, id, actor.userId, body.logoUrl);
+      const company = only(
+        await db
+          .insert(companies)
+          .values({ ...body, id, createdAt: now })
+          .returning(),
+      );
+      await db
+        .insert(memberships)
+        .values({ id: newId(), companyId: id, userId: actor.userId, role: "owner", status: "active", joinedAt: now });
+      return company;
+    },
+    load: loadCompany,
+    describe: (company) => company.name,
+  }),
+
+  endpoint(api.getCompany, (call) => loadCompany(call, ownCompanyId(call.actor, call.params.id))),
+
+  endpoint(api.updateCompany, async (call) => {
+    const id = ownCompanyId(call.actor, call.params.id);
+    const before = only(await call.db.select().from(companies).where(eq(companies.id, id)).for("no key update"));
+    if (call.body.logoUrl !== before.logoUrl) {
+      await attachLogo(call, id, call.actor.userId, call.body.logoUrl);
+    }
+    const company = { ...before, ...call.body };
+    await call.db
+      .update(companies)
+      .set({ name: company.name, ...call.body })
+      .where(eq(companies.id, id));
+    await announceCompanyChange(call, id);
+    return company;
+  }),
+];

@@ -1,0 +1,14 @@
+import type { Module } from "../platform/endpoint";
+import { accountModule } from "./account";
+import { authModule } from "./auth";
+import { companiesModule } from "./companies";
+import { notificationsModule } from "./notifications";
+
+// One to a line, in the order of the imports.
+// prettier-ignore
+export const modules: Module[] = [
+  accountModule,
+  authModule,
+  companiesModule,
+  notificationsModule,
+];

@@ -1,0 +1,1 @@
+export { attachMedia } from "./attach-media";

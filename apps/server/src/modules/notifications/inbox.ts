@@ -1,0 +1,71 @@
+import { api, limits } from "@larder/contract";
+import { and, desc, eq, sql } from "drizzle-orm";
+import { z } from "zod";
+import { cursorInstant, readCursor, toPage } from "../../db/paging";
+import { only, prepared } from "../../db/queries";
+import { notifications } from "../../db/schema";
+import { endpoint, ok } from "../../platform/endpoint";
+import { emit, userRoom } from "../../platform/live";
+import type { Work } from "../../platform/work";
+
+const inboxKey = z.tuple([z.boolean(), cursorInstant, z.guid()]);
+const top = ["infinity", "00000000-0000-0000-0000-000000000000"] as const;
+const ofUser = eq(notifications.userId, sql.placeholder("userId"));
+
+const newestFirst = prepared((db) =>
+  db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        ofUser,
+        eq(notifications.read, sql.placeholder("read")),
+        sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder("at")}::timestamptz, ${sql.placeholder("id")}::uuid)`,
+      ),
+    )
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(sql.placeholder("limit")),
+);
+
+const countUnread = prepared((db) =>
+  db.select({ count: sql<number>`count(*)::int` }).from(
+    db
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(and(ofUser, sql`not ${notifications.read}`))
+      .orderBy(desc(notifications.createdAt))
+      .limit(limits.badgeCount)
+      .as("unread"),
+  ),
+);
+
+async function markRead(work: Work, userId: string, id?: string): Promise<typeof ok> {
+  await work.db
+    .update(notifications)
+    .set({ read: true })
+    .where(
+      and(eq(notifications.userId, userId), eq(notifications.read, false), id ? eq(notifications.id, id) : undefined),
+    );
+  emit(work, [userRoom(userId)], "notification:changed");
+  return ok;
+}
+
+export const inboxEndpoints = [
+  endpoint(api.listNotifications, async ({ db, actor: { userId }, query }) => {
+    const [read, at, id] = readCursor(inboxKey, query.cursor) ?? [false, ...top];
+    const limit = query.limit + 1;
+    const fetched = await newestFirst(db, { userId, read, at, id, limit });
+    // The read ones fill what is left of the page where the unread ones end.
+    const filler = await newestFirst(db, {
+      userId,
+      read: true,
+      at: top[0],
+      id: top[1],
+      limit: read ? 0 : limit - fetched.length,
+    });
+    const page = toPage([...fetched, ...filler], query.limit, (row) => [row.read, row.createdAt, row.id]);
+    return { ...page, unreadCount: only(await countUnread(db, { userId })).count };
+  }),
+  endpoint(api.markNotificationRead, (call) => markRead(call, call.actor.userId, call.params.id)),
+  endpoint(api.markAllNotificationsRead, (call) => markRead(call, call.actor.userId)),
+];

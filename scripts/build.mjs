@@ -1,0 +1,35 @@
+// Builds whichever of the server and the web app is stale. Name one to build it alone.
+import { cpSync, rmSync } from "node:fs";
+import { buildWeb } from "./build-web.mjs";
+import { build } from "esbuild";
+import { whenStale } from "./when-stale.mjs";
+
+const shared = ["packages/contract/src", "pnpm-lock.yaml", "scripts"];
+const wanted = process.argv.slice(2);
+
+if (wanted.length === 0 || wanted.includes("server")) {
+  await whenStale("dist/server", ["apps/server/src", "apps/server/migrations", ...shared], buildServer);
+}
+if (wanted.length === 0 || wanted.includes("web")) {
+  await whenStale("dist/web", ["apps/mobile", ...shared], buildWeb);
+}
+
+async function buildServer(outdir) {
+  await build({
+    entryPoints: { larder: "apps/server/src/main.ts" },
+    outdir,
+    bundle: true,
+    splitting: true,
+    sourcemap: true,
+    sourcesContent: false,
+    platform: "node",
+    target: "node20",
+    format: "esm",
+    // These load binaries from their own folders.
+    external: ["sharp", "@electric-sql/pglite"],
+    // Bundled CommonJS libraries still require Node's own modules.
+    banner: { js: 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);' },
+  });
+  rmSync("dist/migrations", { recursive: true, force: true });
+  cpSync("apps/server/migrations", "dist/migrations", { recursive: true });
+}

@@ -5,6 +5,7 @@ import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
 import { passkeyRoutes } from "./passkeys";
 import { productRoutes } from "./products";
+import { recommendationRoutes } from "./recommendations";
 import { teamRoutes } from "./team";
 
 /** Every HTTP route. The server, the app's client and the OpenAPI document all derive from this table. */
@@ -16,5 +17,6 @@ export const api = {
   ...notificationRoutes,
   ...passkeyRoutes,
   ...productRoutes,
+  ...recommendationRoutes,
   ...teamRoutes,
 };

@@ -11,6 +11,7 @@ export * from "./notifications";
 export * from "./passkeys";
 export * from "./people";
 export * from "./products";
+export * from "./recommendations";
 export * from "./roles";
 export * from "./route";
 export * from "./team";

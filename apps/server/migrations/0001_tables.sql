@@ -68,6 +68,56 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_id_user_id_pk" PRIMARY KEY("id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"by_user_id" uuid,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "order_events_order_id_status_pk" PRIMARY KEY("order_id","status")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name_snapshot" text NOT NULL,
+	"sku" text,
+	"unit" text NOT NULL,
+	"pack_size" double precision NOT NULL,
+	"unit_price_cents" integer NOT NULL,
+	"quantity" integer NOT NULL,
+	CONSTRAINT "order_lines_order_id_product_id_pk" PRIMARY KEY("order_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"placed_by" uuid NOT NULL,
+	"status" text NOT NULL,
+	"stage" text GENERATED ALWAYS AS (case status when 'submitted' then 'open' when 'accepted' then 'open' when 'preparing' then 'open' when 'shipped' then 'open' when 'delivered' then 'delivered' when 'rejected' then 'cancelled' when 'cancelled' then 'cancelled' end) STORED NOT NULL,
+	"requested_date" date NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"reject_reason" text,
+	"line_count" integer NOT NULL,
+	"leading_names" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"customer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	"first_ordered_at" timestamp(3) with time zone NOT NULL,
+	"last_ordered_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "purchases_customer_id_product_id_pk" PRIMARY KEY("customer_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "passkeys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -192,6 +242,12 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_url_media_url_fk" FOREIGN KEY ("url") REFERENCES "public"."media"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_companies_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_placed_by_users_id_fk" FOREIGN KEY ("placed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -210,6 +266,12 @@ CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statem
 CREATE INDEX "media_uses_url_index" ON "media_uses" USING btree ("url");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_read_created_at_id_index" ON "notifications" USING btree ("user_id","read","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "order_lines_product_id_order_id_index" ON "order_lines" USING btree ("product_id","order_id");--> statement-breakpoint
+CREATE INDEX "orders_customer_id_created_at_id_index" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_supplier_id_created_at_id_index" ON "orders" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_customer_id_stage_created_at_id_index" ON "orders" USING btree ("customer_id","stage","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_supplier_id_stage_created_at_id_index" ON "orders" USING btree ("supplier_id","stage","created_at","id");--> statement-breakpoint
+CREATE INDEX "purchases_product_id_customer_id_index" ON "purchases" USING btree ("product_id","customer_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_awaiting_erasure" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null and "users"."email" is not null;--> statement-breakpoint

@@ -3,6 +3,7 @@ import { authRoutes } from "./auth";
 import { companyRoutes } from "./companies";
 import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
+import { orderRoutes } from "./orders";
 import { passkeyRoutes } from "./passkeys";
 import { productRoutes } from "./products";
 import { recommendationRoutes } from "./recommendations";
@@ -15,6 +16,7 @@ export const api = {
   ...companyRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
+  ...orderRoutes,
   ...passkeyRoutes,
   ...productRoutes,
   ...recommendationRoutes,

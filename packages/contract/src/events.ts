@@ -1,7 +1,8 @@
 import type { Notification } from "./notifications";
+import type { OrderEvents } from "./orders";
 
 /** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
-export type ServerEvents = {
+export type ServerEvents = OrderEvents & {
   "notification:new": (notification: Notification) => void;
   /** Notifications were read on another device, reworded or withdrawn. */
   "notification:changed": () => void;

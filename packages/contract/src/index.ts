@@ -8,6 +8,8 @@ export * from "./limits";
 export * from "./media";
 export * from "./money";
 export * from "./notifications";
+export * from "./order-status";
+export * from "./orders";
 export * from "./passkeys";
 export * from "./people";
 export * from "./products";

@@ -1,0 +1,190 @@
+import { z } from "zod";
+import { companyBrief } from "./companies";
+import { byId, id, instant, pageOf, pageQuery, priceCents, requiredText, text } from "./fields";
+import { limits } from "./limits";
+import { orderMoveNames, orderStages, orderStatuses, type OrderStatus } from "./order-status";
+import { person } from "./people";
+import { defineRoutes } from "./route";
+
+const notAQuantity = `Enter a whole number from 1 to ${limits.quantity.toLocaleString("en")}.`;
+export const quantity = z.int(notAQuantity).min(1, notAQuantity).max(limits.quantity, notAQuantity);
+
+/** A quantity in a text field. */
+export const typedQuantity = z.string().trim().regex(/^\d+$/, notAQuantity).transform(Number).pipe(quantity);
+
+/** What one pack costs and holds. */
+const offer = z.object({ unitPriceCents: z.number(), unit: z.string(), packSize: z.number() });
+export type Offer = z.output<typeof offer>;
+
+/** Whether a pack is still what the buyer saw. A part that they did not name is not compared. */
+export function isSameOffer(seen: Partial<Offer>, current: Offer): boolean {
+  return offer.keyof().options.every((part) => seen[part] === undefined || seen[part] === current[part]);
+}
+
+const orderLine = offer.extend({
+  id: z.string(),
+  orderId: z.string(),
+  productId: z.string(),
+  nameSnapshot: z.string(),
+  sku: z.string().nullable(),
+  quantity: z.number(),
+  lineTotalCents: z.number(),
+});
+export type OrderLine = z.output<typeof orderLine>;
+
+const orderEvent = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  status: z.enum(orderStatuses),
+  /** Null when the order ended because a company closed. */
+  byUserId: z.string().nullable(),
+  by: person.nullable(),
+  at: instant,
+});
+export type OrderEvent = z.output<typeof orderEvent>;
+
+export const orderSummary = z.object({
+  id: z.string(),
+  number: z.string(),
+  customerId: z.string(),
+  customer: companyBrief,
+  supplierId: z.string(),
+  supplier: companyBrief,
+  placedBy: z.string(),
+  status: z.enum(orderStatuses),
+  requestedDate: z.string().meta({ format: "date" }),
+  note: z.string(),
+  totalCents: z.number(),
+  rejectReason: z.string().nullable(),
+  lineCount: z.number(),
+  /** The names on the first three lines. */
+  leadingNames: z.array(z.string()),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type OrderSummary = z.output<typeof orderSummary>;
+
+const party = companyBrief.extend({
+  address: z.string(),
+  phone: z.string(),
+  vatNumber: z.string(),
+  closedAt: instant.nullable(),
+});
+
+export const order = orderSummary.extend({
+  customer: party,
+  supplier: party,
+  lines: z.array(orderLine),
+  events: z.array(orderEvent),
+});
+export type Order = z.output<typeof order>;
+
+export const pastDateMessage = "This day has passed. Choose today or a later day.";
+
+export const newOrder = z.object({
+  supplierId: id.toLowerCase(),
+  requestedDate: z.iso.date("Choose a delivery day."),
+  utcOffsetMinutes: z.int().min(-720).max(840).optional().meta({
+    description: "How far the buyer's clock is ahead of UTC. Without it, a day is past once it has ended everywhere.",
+  }),
+  note: text(1_000).default(""),
+  lines: z
+    .array(
+      z.object({
+        productId: id.toLowerCase(),
+        quantity,
+        unitPriceCents: priceCents,
+        unit: z.string().optional(),
+        packSize: z.number().optional(),
+      }),
+    )
+    .min(1, "Add a product first.")
+    .max(limits.orderLines, `An order holds at most ${limits.orderLines} lines.`)
+    .refine((lines) => new Set(lines.map((line) => line.productId)).size === lines.length, "List each product once."),
+});
+export type NewOrder = z.input<typeof newOrder>;
+
+const lineProblem = z.discriminatedUnion("problem", [
+  z.object({ problem: z.literal("changed"), productId: z.string(), name: z.string(), current: offer }),
+  /** The name is null for a product that this supplier never had. */
+  z.object({ problem: z.enum(["unavailable", "out_of_stock"]), productId: z.string(), name: z.string().nullable() }),
+]);
+export type LineProblem = z.output<typeof lineProblem>;
+
+/** The 409 that says which lines are no longer as the buyer saw them. */
+export const linesChanged = z.object({ code: z.literal("lines_changed"), lines: z.array(lineProblem) });
+
+export const rejection = z.object({ reason: requiredText(500, "Tell the customer why.") });
+
+const statusChange = z
+  .object({ status: z.enum(orderMoveNames, "Choose a status."), reason: text(500).optional() })
+  .refine((change) => change.status !== "rejected" || rejection.safeParse(change).success, {
+    path: ["reason"],
+    message: "Tell the customer why.",
+  });
+
+const reorder = z.object({
+  supplier: companyBrief,
+  lines: z.array(
+    z.object({
+      productId: z.string(),
+      name: z.string(),
+      imageUrl: z.string().nullable(),
+      quantity: z.number(),
+      current: offer,
+      previous: offer,
+    }),
+  ),
+  unavailable: z.array(z.object({ productId: z.string(), name: z.string() })),
+});
+export type Reorder = z.output<typeof reorder>;
+
+export type OrderEvents = {
+  /** An order was placed or changed. It reaches the members of both companies. */
+  "order:updated": (change: { id: string; customerId: string; supplierId: string; status: OrderStatus }) => void;
+};
+
+export const orderRoutes = defineRoutes({
+  placeOrder: {
+    method: "POST",
+    path: "/orders",
+    summary: "Place an order at the prices shown. If a line has changed, 409 lines_changed names it in `lines`",
+    access: "placeOrder",
+    idempotent: true,
+    body: newOrder,
+    response: order,
+  },
+  listOrders: {
+    method: "GET",
+    path: "/orders",
+    summary: "The company's orders, newest first. Rejected ones are listed under cancelled",
+    access: "member",
+    query: pageQuery.extend({ filter: z.enum(["all", ...orderStages]).default("all") }),
+    response: pageOf(orderSummary),
+  },
+  getOrder: {
+    method: "GET",
+    path: "/orders/:id",
+    summary: "One order, with its lines and history",
+    access: "member",
+    params: byId,
+    response: order,
+  },
+  changeOrderStatus: {
+    method: "POST",
+    path: "/orders/:id/status",
+    summary: "Move an order on. A rejection needs a reason. A move that its status rules out gets 409 wrong_status",
+    access: "member",
+    params: byId,
+    body: statusChange,
+    response: order,
+  },
+  getReorder: {
+    method: "GET",
+    path: "/orders/:id/reorder",
+    summary: "An order's lines at today's prices, and those that can no longer be ordered",
+    access: "customer",
+    params: byId,
+    response: reorder,
+  },
+});

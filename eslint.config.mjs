@@ -41,6 +41,7 @@ export default defineConfig([
   expo,
   {
     settings: {
+      "import/ignore": ["node_modules"],
       "import/resolver": {
         typescript: {
           project: [`${mobile}/tsconfig.json`, "./apps/server/tsconfig.json"],

@@ -1,0 +1,50 @@
+import { sql } from "drizzle-orm";
+import { expect, test } from "vitest";
+import { rows } from "../src/db/queries";
+import { runChoreIfDue } from "../src/platform/chores";
+import { day, hour, minute, shift } from "../src/platform/clock";
+import { enqueue, runNextJob } from "../src/platform/jobs";
+import { startTestServer } from "./test-server";
+
+const server = await startTestServer();
+
+test("a job that fails leaves nothing behind, waits, and then takes effect once", async () => {
+  const { db } = server.newWork();
+  await db.execute(sql`create table effects (note text)`);
+  let isBroken = true;
+  const job = {
+    name: "note",
+    async run(work, { note }) {
+      await work.db.execute(sql`insert into effects values (${note})`);
+      if (isBroken) {
+        throw new Error("broken");
+      }
+    },
+  };
+  // Due tomorrow, so that the server's own loop leaves it alone.
+  const tomorrow = shift(server.now(), day);
+  function workAt(now) {
+    const work = server.newWork();
+    return { ...work, now, log: { error() {} }, transact: (run) => work.transact((inner) => run({ ...inner, now })) };
+  }
+  await enqueue(workAt(tomorrow), job, { note: "done" });
+
+  expect([await runNextJob(workAt(tomorrow), [job]), await runNextJob(workAt(tomorrow), [job])]).toEqual([true, false]);
+  expect(await rows(db, sql`select note from effects`)).toEqual([]);
+  isBroken = false;
+  await Promise.all([1, 2, 3].map(() => runNextJob(workAt(shift(tomorrow, minute)), [job])));
+  expect(await rows(db, sql`select note from effects`)).toEqual([{ note: "done" }]);
+});
+
+test("a chore runs once a turn, however many servers look", async () => {
+  let runs = 0;
+  const chore = { name: "count", everyMs: hour, run: async () => void (runs += 1) };
+  const look = () => Promise.all([1, 2, 3].map(() => runChoreIfDue(server.newWork(), chore)));
+  await look();
+  server.skip(59 * minute);
+  await look();
+  expect(runs).toBe(1);
+  server.skip(minute);
+  await look();
+  expect(runs).toBe(2);
+});

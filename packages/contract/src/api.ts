@@ -1,10 +1,12 @@
 import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
+import { commentRoutes } from "./comments";
 import { companyRoutes } from "./companies";
 import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
 import { orderRoutes } from "./orders";
 import { passkeyRoutes } from "./passkeys";
+import { postRoutes } from "./posts";
 import { productRoutes } from "./products";
 import { recommendationRoutes } from "./recommendations";
 import { teamRoutes } from "./team";
@@ -13,11 +15,13 @@ import { teamRoutes } from "./team";
 export const api = {
   ...accountRoutes,
   ...authRoutes,
+  ...commentRoutes,
   ...companyRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...passkeyRoutes,
+  ...postRoutes,
   ...productRoutes,
   ...recommendationRoutes,
   ...teamRoutes,

@@ -1,14 +1,18 @@
+import type { CommentEvents } from "./comments";
 import type { Notification } from "./notifications";
 import type { OrderEvents } from "./orders";
+import type { PostEvents, PostRequests } from "./posts";
 
 /** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
-export type ServerEvents = OrderEvents & {
-  "notification:new": (notification: Notification) => void;
-  /** Notifications were read on another device, reworded or withdrawn. */
-  "notification:changed": () => void;
-  /** The user's invitations or memberships changed, or the profile or team of one of their companies. */
-  "company:updated": (change: { companyId: string }) => void;
-};
+export type ServerEvents = CommentEvents &
+  PostEvents &
+  OrderEvents & {
+    "notification:new": (notification: Notification) => void;
+    /** Notifications were read on another device, reworded or withdrawn. */
+    "notification:changed": () => void;
+    /** The user's invitations or memberships changed, or the profile or team of one of their companies. */
+    "company:updated": (change: { companyId: string }) => void;
+  };
 
 /** What a client may send. */
-export type ClientEvents = Record<never, never>;
+export type ClientEvents = PostRequests;

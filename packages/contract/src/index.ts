@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./api";
 export * from "./auth";
+export * from "./comments";
 export * from "./companies";
 export * from "./events";
 export * from "./fields";
@@ -12,6 +13,7 @@ export * from "./order-status";
 export * from "./orders";
 export * from "./passkeys";
 export * from "./people";
+export * from "./posts";
 export * from "./products";
 export * from "./recommendations";
 export * from "./roles";

@@ -1,0 +1,200 @@
+import { z } from "zod";
+import { companyBrief } from "./companies";
+import { byId, done, id, instant, mediaUrl, pageOf, pageQuery, text } from "./fields";
+import { limits } from "./limits";
+import { storedMedia } from "./media";
+import { person } from "./people";
+import { product } from "./products";
+import { defineRoutes } from "./route";
+
+export const reactionKinds = ["like", "love", "fire"] as const;
+export type ReactionKind = (typeof reactionKinds)[number];
+
+/** A random id made by the sender. It comes back on the result and its event, to match them to a pending copy. */
+export const clientId = z.string().regex(/^[\w-]{1,64}$/, "Use at most 64 letters, digits and dashes.");
+
+export const postMedia = storedMedia.extend({
+  alt: z.string(),
+  /** The picture to show before a video plays. */
+  stillUrl: z.string().nullable(),
+});
+export type PostMedia = z.output<typeof postMedia>;
+
+const reactionCounts = z.record(z.enum(reactionKinds), z.number());
+
+export const post = z.object({
+  id: z.string(),
+  supplierId: z.string(),
+  supplier: companyBrief,
+  authorId: z.string(),
+  author: person,
+  text: z.string(),
+  media: z.array(postMedia),
+  productIds: z.array(z.string()),
+  /** With today's price and stock. A customer gets only those still listed. */
+  products: z.array(product),
+  pinned: z.boolean(),
+  deleted: z.literal(false),
+  /** The comments and replies that the caller may see. */
+  commentCount: z.number(),
+  /** The part of `commentCount` that is in private threads. */
+  privateCommentCount: z.number(),
+  reactionCounts,
+  myReaction: z.enum(reactionKinds).nullable(),
+  /** Rises whenever a count that everyone sees changes. */
+  revision: z.number(),
+  clientId: z.string().nullable(),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+});
+export type Post = z.output<typeof post>;
+
+const postCounts = z.object({
+  postId: z.string(),
+  revision: z.number(),
+  reactionCounts,
+  publicCommentCount: z.number(),
+  /** Present when a private thread changed. It holds for that company alone. */
+  private: z.object({ companyId: z.string(), commentCount: z.number() }).optional(),
+});
+export type PostCounts = z.output<typeof postCounts>;
+
+/** The post with new counts, as one company sees it. Counts may arrive twice or out of order. */
+export function withCounts(shown: Post, counts: PostCounts, companyId: string): Post {
+  const privateCommentCount =
+    counts.private?.companyId === companyId ? counts.private.commentCount : shown.privateCommentCount;
+  const { revision, reactionCounts, publicCommentCount } =
+    counts.revision >= shown.revision
+      ? counts
+      : { ...shown, publicCommentCount: shown.commentCount - shown.privateCommentCount };
+  const commentCount = publicCommentCount + privateCommentCount;
+  return { ...shown, revision, reactionCounts, privateCommentCount, commentCount };
+}
+
+const postContent = z.object({
+  text: text(limits.postCharacters),
+  /** Images in their order, or one video. The server has no video decoder, so the app uploads the still as an image. */
+  media: z
+    .array(z.object({ url: mediaUrl, alt: text(limits.altCharacters).optional(), stillUrl: mediaUrl.nullish() }))
+    .max(limits.postImages, `Use at most ${limits.postImages} pictures.`),
+  productIds: z.array(id).max(limits.postProducts, `Link at most ${limits.postProducts} products.`),
+});
+
+/** What is wrong with a post as a whole, by field. */
+export function postFaults(draft: { text: string; media: Pick<PostMedia, "kind">[] }): Record<string, string> | null {
+  if (draft.media.length > 1 && draft.media.some((each) => each.kind === "video")) {
+    return { media: `Use up to ${limits.postImages} pictures or one video.` };
+  }
+  return draft.text.trim() || draft.media.length > 0 ? null : { text: "Write something or add a picture." };
+}
+
+export const newPost = postContent.partial().extend({ clientId: clientId.optional() });
+
+export const reactor = z.object({
+  user: person,
+  company: companyBrief,
+  kind: z.enum(reactionKinds),
+  createdAt: instant,
+});
+export type Reactor = z.output<typeof reactor>;
+
+/** The app's screens that a link can open, below the web app's address and below `larder:/`. */
+export const sharedScreens = { post: "/posts", supplier: "/suppliers" } as const;
+
+/** The link to send, below the server's address. It previews the supplier and hands over to the app. */
+export function sharePath(kind: keyof typeof sharedScreens, targetId: string): string {
+  return `/share${sharedScreens[kind]}/${targetId}`;
+}
+
+export type PostEvents = {
+  /** To the members of the supplier and of its followers. `companyId` is the company whose feed has it. */
+  "post:new": (post: Pick<Post, "id" | "supplierId" | "clientId" | "createdAt"> & { companyId: string }) => void;
+  /** Edited, pinned or unpinned. To its watchers and the supplier's members. */
+  "post:updated": (post: Pick<Post, "id" | "supplierId">) => void;
+  /** To its watchers and the members of the supplier and of its followers. */
+  "post:deleted": (post: Pick<Post, "id" | "supplierId">) => void;
+  /** To its watchers and the supplier's members, and for a private thread to its two companies. See `withCounts`. */
+  "post:counts": (counts: PostCounts) => void;
+};
+
+export type PostRequests = {
+  /** Lasts until the socket drops. Fetch again once `joined` says true, and nothing is missed. */
+  "post:watch": (postId: string, joined?: (watching: boolean) => void) => void;
+  "post:unwatch": (postId: string) => void;
+};
+
+const postList = { method: "GET", access: "member", query: pageQuery, response: pageOf(post) } as const;
+const ownPost = { access: "supplier", params: byId } as const;
+
+export const postRoutes = defineRoutes({
+  getFeed: { ...postList, path: "/feed", summary: "Posts of followed suppliers, newest first. A supplier's own" },
+  listSupplierPosts: {
+    ...postList,
+    path: "/suppliers/:id/posts",
+    summary: "A supplier's posts: the pinned one, then newest first",
+    params: byId,
+  },
+  listProductPosts: {
+    ...postList,
+    path: "/products/:id/posts",
+    summary: "The posts that link a product, newest first",
+    params: byId,
+  },
+  getPost: {
+    method: "GET",
+    path: "/posts/:id",
+    summary: "One post. A deleted one answers 404 with the code post_deleted",
+    access: "member",
+    params: byId,
+    response: post,
+  },
+  createPost: {
+    method: "POST",
+    path: "/posts",
+    summary: "Publish a post",
+    access: "supplier",
+    idempotent: true,
+    body: newPost,
+    response: post,
+  },
+  updatePost: {
+    ...ownPost,
+    method: "PATCH",
+    path: "/posts/:id",
+    summary: "Edit a post. Nobody is notified again",
+    body: postContent.partial(),
+    response: post,
+  },
+  deletePost: {
+    ...ownPost,
+    method: "DELETE",
+    path: "/posts/:id",
+    summary: "Delete a post with its media, comments and reactions",
+    response: done,
+  },
+  pinPost: {
+    ...ownPost,
+    method: "PUT",
+    path: "/posts/:id/pin",
+    summary: "Pin a post to the supplier's page in place of any other, or unpin it",
+    body: z.object({ pinned: z.boolean() }),
+    response: post,
+  },
+  setReaction: {
+    method: "PUT",
+    path: "/posts/:id/reaction",
+    summary: "Set the caller's one reaction, or remove it with null",
+    access: "member",
+    params: byId,
+    body: z.object({ kind: z.enum(reactionKinds).nullable() }),
+    response: postCounts.extend(post.pick({ myReaction: true }).shape),
+  },
+  listReactors: {
+    ...ownPost,
+    method: "GET",
+    path: "/posts/:id/reactions",
+    summary: "Who reacted, newest first",
+    query: pageQuery,
+    response: pageOf(reactor),
+  },
+});

@@ -216,6 +216,12 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_customer_company_id_supplier_id_pk" PRIMARY KEY("customer_company_id","supplier_id")
 );
 --> statement-breakpoint
+CREATE TABLE "mutes" (
+	"user_id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	CONSTRAINT "mutes_user_id_supplier_id_pk" PRIMARY KEY("user_id","supplier_id")
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"supplier_id" uuid NOT NULL,
@@ -226,6 +232,8 @@ CREATE TABLE "products" (
 	"unit" text NOT NULL,
 	"pack_size" double precision NOT NULL,
 	"price_cents" integer NOT NULL,
+	"base_price_cents" double precision,
+	"base_unit" text,
 	"sku" text,
 	"barcode" text,
 	"image_urls" text[] DEFAULT '{}' NOT NULL,
@@ -255,6 +263,8 @@ ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_customer_company_id_companies_id_fk" FOREIGN KEY ("customer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutes" ADD CONSTRAINT "mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutes" ADD CONSTRAINT "mutes_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "companies_type_name_id_index" ON "companies" USING btree ("type","name","id");--> statement-breakpoint
 CREATE INDEX "invitations_company_id_created_at_id_index" ON "invitations" USING btree ("company_id","created_at","id");--> statement-breakpoint

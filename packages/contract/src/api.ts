@@ -1,7 +1,10 @@
 import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
 import { commentRoutes } from "./comments";
+import { categoryRoutes } from "./categories";
 import { companyRoutes } from "./companies";
+import { favoriteRoutes } from "./favorites";
+import { followRoutes } from "./follows";
 import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
 import { orderRoutes } from "./orders";
@@ -9,6 +12,7 @@ import { passkeyRoutes } from "./passkeys";
 import { postRoutes } from "./posts";
 import { productRoutes } from "./products";
 import { recommendationRoutes } from "./recommendations";
+import { supplierRoutes } from "./suppliers";
 import { teamRoutes } from "./team";
 
 /** Every HTTP route. The server, the app's client and the OpenAPI document all derive from this table. */
@@ -16,7 +20,10 @@ export const api = {
   ...accountRoutes,
   ...authRoutes,
   ...commentRoutes,
+  ...categoryRoutes,
   ...companyRoutes,
+  ...favoriteRoutes,
+  ...followRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...orderRoutes,
@@ -24,5 +31,6 @@ export const api = {
   ...postRoutes,
   ...productRoutes,
   ...recommendationRoutes,
+  ...supplierRoutes,
   ...teamRoutes,
 };

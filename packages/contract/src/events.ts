@@ -1,10 +1,11 @@
 import type { CommentEvents } from "./comments";
+import type { FollowEvents } from "./follows";
 import type { Notification } from "./notifications";
 import type { OrderEvents } from "./orders";
 import type { PostEvents, PostRequests } from "./posts";
 
 /** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
-export type ServerEvents = CommentEvents &
+export type ServerEvents = FollowEvents & CommentEvents &
   PostEvents &
   OrderEvents & {
     "notification:new": (notification: Notification) => void;

@@ -18,6 +18,9 @@ export const products = pgTable(
     unit: text().notNull(),
     packSize: doublePrecision().notNull(),
     priceCents: integer().notNull(),
+    /** The price per `baseUnit`, for weights and volumes. */
+    basePriceCents: doublePrecision(),
+    baseUnit: text({ enum: ["kg", "l"] }),
     sku: text(),
     barcode: text(),
     imageUrls: text().array().notNull().default([]),
@@ -58,4 +61,18 @@ export const favorites = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.productId] }), index().on(table.productId)],
+);
+
+/** Suppliers whose posts do not notify a user. */
+export const mutes = pgTable(
+  "mutes",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    supplierId: uuid()
+      .notNull()
+      .references(() => companies.id),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.supplierId] })],
 );

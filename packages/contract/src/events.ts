@@ -5,7 +5,8 @@ import type { OrderEvents } from "./orders";
 import type { PostEvents, PostRequests } from "./posts";
 
 /** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
-export type ServerEvents = FollowEvents & CommentEvents &
+export type ServerEvents = FollowEvents &
+  CommentEvents &
   PostEvents &
   OrderEvents & {
     "notification:new": (notification: Notification) => void;

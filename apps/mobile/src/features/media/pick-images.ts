@@ -36,8 +36,8 @@ export async function pickImages(limit: number): Promise<Picked> {
 }
 
 /** Re-encodes as JPEG, which also converts HEIC, at no more than the long-edge limit. */
-export async function shrinkImage(uri: string): Promise<LocalImage> {
-  const context = ImageManipulator.manipulate(uri);
+export async function shrinkImage(source: Parameters<typeof ImageManipulator.manipulate>[0]): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(source);
   // Measured after decoding, because a picker's width and height can ignore the photo's orientation.
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > limits.imageLongEdge) {

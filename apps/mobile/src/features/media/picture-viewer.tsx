@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+import { Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { mediaUrl } from "@/src/lib/media-url";
+import { colors, sizes, space } from "@/src/lib/theme";
+import { Pager } from "./pager";
+import { Picture } from "./picture";
+import { describePicture, type ShownMedia } from "./shown-media";
+
+type Props = { pictures: ShownMedia[]; start: number; onClose: () => void };
+
+/** Whole pictures at full size, over the whole screen. Mount it to open it. */
+export function PictureViewer({ pictures, start, onClose }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(start);
+
+  function renderPage(page: number): ReactElement {
+    const url = pictures[page]?.url ?? "";
+    return (
+      <ScrollView maximumZoomScale={4} centerContent contentContainerStyle={styles.fill}>
+        <Picture
+          url={url}
+          size="full"
+          placeholder={mediaUrl(url, "medium")}
+          placeholderContentFit="contain"
+          contentFit="contain"
+          label={describePicture(pictures, page)}
+          style={styles.picture}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Modal
+      aria-label="Pictures"
+      statusBarTranslucent
+      animationType={Platform.OS === "web" ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      <StatusBar barStyle="light-content" />
+      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <IconButton icon="x" label="Close" variant="plain" tone="onDark" onPress={onClose} />
+          <Text variant="bold" tone="onDark" align="center" style={styles.position}>
+            {pictures.length > 1 ? `${index + 1} / ${pictures.length}` : ""}
+          </Text>
+        </View>
+        <Pager count={pictures.length} start={start} onTurn={setIndex} renderPage={renderPage} />
+        <Text aria-hidden tone="onDark" align="center" numberOfLines={3} style={styles.caption}>
+          {pictures[index]?.alt}
+        </Text>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.darkest },
+  header: { flexDirection: "row", alignItems: "center", paddingHorizontal: space.md, paddingVertical: space.sm },
+  position: { flex: 1, marginRight: sizes.tap },
+  fill: { flex: 1 },
+  picture: { flex: 1, backgroundColor: colors.darkest },
+  caption: { minHeight: 84, paddingHorizontal: space.xl, paddingVertical: space.md },
+});

@@ -4,7 +4,7 @@ import path from "node:path";
 import { sql } from "drizzle-orm";
 import { afterAll, expect, test, vi } from "vitest";
 import { openEmbedded } from "../src/db/embedded";
-import { rows } from "../src/db/queries";
+import { rows, sqlState } from "../src/db/queries";
 import { vacuumEmbedded } from "../src/platform/housekeeping";
 
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), "larder-test-"));
@@ -44,4 +44,19 @@ test("the vacuum gives back the space of dead rows", async () => {
   expect(await size()).toBeGreaterThan(0);
   await vacuumEmbedded.run({ db: engine.db });
   expect(await size()).toBe(0);
+});
+
+test("each of many waiting statements gets its own answer or error", async () => {
+  const divisors = Array.from({ length: 60 }, (_, index) => index % 3);
+  const answers = await Promise.all(
+    divisors.map((divisor) =>
+      rows(engine.db, sql`select 6 / ${divisor}::int as result`).then(([row]) => row.result, sqlState),
+    ),
+  );
+  expect(answers).toEqual(divisors.map((divisor) => (divisor === 0 ? "22012" : 6 / divisor)));
+});
+
+test("a transaction that swallowed an error is not reported as committed", async () => {
+  const swallowing = engine.transaction((db) => db.execute(sql`select 1 / 0`).catch(() => "carried on"));
+  await expect(swallowing).rejects.toThrow("rolled back");
 });

@@ -1,4 +1,3 @@
-import type { DrizzleConfig } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import type { Pool } from "pg";
 
@@ -18,7 +17,3 @@ export type EngineOptions = {
   /** Sees each statement, for tests and benchmarks that count them. */
   onStatement?: (text: string) => void;
 };
-
-export function drizzleOptions({ onStatement }: EngineOptions): DrizzleConfig {
-  return { casing: "snake_case", logger: onStatement && { logQuery: onStatement } };
-}

@@ -7,13 +7,10 @@ import { person } from "./people";
 import { defineRoutes } from "./route";
 
 const notAQuantity = `Enter a whole number from 1 to ${limits.quantity.toLocaleString("en")}.`;
-export const quantity = z.int(notAQuantity).min(1, notAQuantity).max(limits.quantity, notAQuantity);
-
-/** A quantity in a text field. */
-export const typedQuantity = z.string().trim().regex(/^\d+$/, notAQuantity).transform(Number).pipe(quantity);
+const quantity = z.int(notAQuantity).min(1, notAQuantity).max(limits.quantity, notAQuantity);
 
 /** What one pack costs and holds. */
-const offer = z.object({ unitPriceCents: z.number(), unit: z.string(), packSize: z.number() });
+export const offer = z.object({ unitPriceCents: z.number(), unit: z.string(), packSize: z.number() });
 export type Offer = z.output<typeof offer>;
 
 /** Whether a pack is still what the buyer saw. A part that they did not name is not compared. */
@@ -129,7 +126,6 @@ const reorder = z.object({
     z.object({
       productId: z.string(),
       name: z.string(),
-      imageUrl: z.string().nullable(),
       quantity: z.number(),
       current: offer,
       previous: offer,

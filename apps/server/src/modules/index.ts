@@ -3,6 +3,7 @@ import { accountModule } from "./account";
 import { authModule } from "./auth";
 import { companiesModule } from "./companies";
 import { notificationsModule } from "./notifications";
+import { ordersModule } from "./orders";
 
 // One to a line, in the order of the imports.
 // prettier-ignore
@@ -11,4 +12,5 @@ export const modules: Module[] = [
   authModule,
   companiesModule,
   notificationsModule,
+  ordersModule,
 ];

@@ -1,0 +1,11 @@
+import type { Module } from "../../platform/endpoint";
+import { moveOrderEndpoint } from "./move-order";
+import { placeOrderEndpoint } from "./place-order";
+import { readEndpoints } from "./read-orders";
+import { reorderEndpoint } from "./reorder";
+
+export { closeOrdersOf } from "./close-orders";
+
+export const ordersModule: Module = {
+  endpoints: [placeOrderEndpoint, moveOrderEndpoint, reorderEndpoint, ...readEndpoints],
+};

@@ -1,0 +1,51 @@
+import type { Order } from "@larder/contract";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { anyOf } from "../../db/queries";
+import { orderLines, orders, purchases } from "../../db/schema";
+import type { Work } from "../../platform/work";
+
+// Every writer takes a customer's rows in the order of their product ids, so none can deadlock with another.
+
+export async function addPurchases({ db }: Work, { customerId, createdAt, lines }: Order): Promise<void> {
+  await db.execute(sql`
+    insert into ${purchases} as bought (customer_id, product_id, order_count, first_ordered_at, last_ordered_at)
+    select ${customerId}::uuid, product_id, 1, ${createdAt}::timestamptz, ${createdAt}::timestamptz
+    from unnest(${sql.param(lines.map((line) => line.productId))}::uuid[]) as product_id
+    order by product_id
+    on conflict (customer_id, product_id) do update set
+      order_count = bought.order_count + 1,
+      first_ordered_at = least(bought.first_ordered_at, excluded.first_ordered_at),
+      last_ordered_at = greatest(bought.last_ordered_at, excluded.last_ordered_at)`);
+}
+
+/** The time of the first or last standing order that holds a purchase's product. */
+function standingOrderTime(direction: SQL): SQL {
+  return sql`(
+    select o.created_at from ${orders} o
+    where o.customer_id = ${purchases.customerId} and o.stage <> 'cancelled'
+      and (select true from ${orderLines} l where l.order_id = o.id and l.product_id = ${purchases.productId})
+    order by o.created_at ${direction} limit 1)`;
+}
+
+/** Takes back an order that has just been cancelled or rejected. */
+export async function removePurchases({ db }: Work, { customerId, createdAt, lines }: Order): Promise<void> {
+  const productIds = lines.map((line) => line.productId);
+  const ofOrder = and(eq(purchases.customerId, customerId), anyOf(purchases.productId, productIds));
+  // Locking apart lets the next statements see the orders of whoever held the rows before.
+  await db
+    .select({ id: purchases.productId })
+    .from(purchases)
+    .where(ofOrder)
+    .orderBy(purchases.productId)
+    .for("update");
+  await db.delete(purchases).where(and(ofOrder, eq(purchases.orderCount, 1)));
+  const { orderCount, firstOrderedAt, lastOrderedAt } = purchases;
+  await db
+    .update(purchases)
+    .set({
+      orderCount: sql`${orderCount} - 1`,
+      firstOrderedAt: sql`case when ${firstOrderedAt} = ${createdAt} then ${standingOrderTime(sql`asc`)} else ${firstOrderedAt} end`,
+      lastOrderedAt: sql`case when ${lastOrderedAt} = ${createdAt} then ${standingOrderTime(sql`desc`)} else ${lastOrderedAt} end`,
+    })
+    .where(ofOrder);
+}

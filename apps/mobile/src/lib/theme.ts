@@ -48,6 +48,18 @@ export const hues = {
 } as const;
 export type Hue = keyof typeof hues;
 
+/** Colours for the drawings that stand in for a missing picture. */
+export const tints = {
+  leaf: { ink: "#3F7D20", wash: "#ECF6E2" },
+  mint: { ink: "#0F766E", wash: "#E0F5F1" },
+  sky: { ink: "#0369A1", wash: "#E4F2FC" },
+  plum: { ink: "#7E3AA8", wash: "#F3EAFA" },
+  berry: { ink: "#BE2D4B", wash: "#FDEBEE" },
+  crust: { ink: "#B4541A", wash: "#FDEEDF" },
+  butter: { ink: "#A16207", wash: "#FDF5D8" },
+  slate: { ink: "#52637A", wash: "#EBF0F6" },
+} as const;
+
 /** Colours for text and icons. */
 export const inks = {
   main: colors.text,

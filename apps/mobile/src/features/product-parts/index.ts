@@ -1,0 +1,3 @@
+export { CategoryTile, ProductPicture } from "./product-picture";
+export { PriceLine } from "./price-line";
+export { StockBadge } from "./stock-badge";

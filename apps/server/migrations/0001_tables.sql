@@ -44,6 +44,7 @@ CREATE TABLE "media" (
 	"height" integer NOT NULL,
 	"user_id" uuid NOT NULL,
 	"company_id" uuid,
+	"attached" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -273,6 +274,7 @@ CREATE UNIQUE INDEX "invitations_one_pending" ON "invitations" USING btree ("com
 CREATE UNIQUE INDEX "memberships_company_id_user_id_index" ON "memberships" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "media_never_used" ON "media" USING btree ("created_at") WHERE not "media"."attached";--> statement-breakpoint
 CREATE INDEX "media_uses_url_index" ON "media_uses" USING btree ("url");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_read_created_at_id_index" ON "notifications" USING btree ("user_id","read","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { Module } from "../platform/endpoint";
 import { accountModule } from "./account";
 import { authModule } from "./auth";
 import { companiesModule } from "./companies";
+import { mediaModule } from "./media";
 import { notificationsModule } from "./notifications";
 import { ordersModule } from "./orders";
 
@@ -11,6 +12,7 @@ export const modules: Module[] = [
   accountModule,
   authModule,
   companiesModule,
+  mediaModule,
   notificationsModule,
   ordersModule,
 ];

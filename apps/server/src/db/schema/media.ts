@@ -1,5 +1,6 @@
 import { mediaKinds } from "@larder/contract";
-import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { companies } from "./companies";
 import { users } from "./people";
@@ -16,9 +17,16 @@ export const media = pgTable(
       .references(() => users.id),
     /** Null for an upload made before the user had a company. */
     companyId: uuid().references(() => companies.id),
+    /** False until its first use. After that it goes with its last use. */
+    attached: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [
+    index().on(table.userId),
+    index("media_never_used")
+      .on(table.createdAt)
+      .where(sql`not ${table.attached}`),
+  ],
 );
 
 /** Which post, product, company or user shows a file. */

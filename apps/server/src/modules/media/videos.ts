@@ -1,0 +1,93 @@
+import path from "node:path";
+import { limits, type StoredMedia } from "@larder/contract";
+import {
+  Conversion,
+  EncodedPacketSink,
+  type InputTrack,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+} from "mediabunny";
+import { invalid, Refusal } from "../../platform/errors";
+
+/** H.264 Baseline, Main and High. The 10-bit and 4:2:2 profiles play on few phones. */
+const playableEverywhere = /^avc[13]\.(42|4d|64)/i;
+
+/** A phone that trims to 60 seconds ends on the next whole frame. */
+const spareSeconds = 0.5;
+
+export function unplayableVideo(): Refusal {
+  return invalid({
+    file: "Not every phone can play this video. Use H.264 with AAC sound, in MP4 or MOV (on an iPhone: Settings, Camera, Formats, Most Compatible).",
+  });
+}
+
+/** Copies the picture and sound into a new MP4 that can start before it has loaded. Location and other tags stay behind. */
+export async function convertVideo(source: string, folder: string, name: string): Promise<StoredMedia> {
+  const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF] });
+  try {
+    const size = await checkVideo(input);
+    const output = new Output({
+      format: new Mp4OutputFormat({ fastStart: "reserve" }),
+      target: new FilePathTarget(path.join(folder, `${name}.mp4`)),
+    });
+    const conversion = await Conversion.init({
+      input,
+      output,
+      tracks: "primary",
+      tags: {},
+      copy: { mode: "forced" },
+      showWarnings: false,
+    });
+    if (conversion.utilizedTracks.length < size.trackCount) {
+      throw unplayableVideo();
+    }
+    await conversion.execute();
+    return { url: `/media/${name}.mp4`, kind: "video", width: size.width, height: size.height };
+  } catch (error) {
+    // A fault of the disk is the server's, not the file's.
+    if (error instanceof Refusal || (error as NodeJS.ErrnoException).syscall) {
+      throw error;
+    }
+    throw invalid({ file: "This video is damaged and cannot be read. Choose another." });
+  } finally {
+    input.dispose();
+  }
+}
+
+async function checkVideo(input: Input): Promise<{ width: number; height: number; trackCount: number }> {
+  const video = await input.getPrimaryVideoTrack();
+  const audio = await input.getPrimaryAudioTrack();
+  if (!video) {
+    throw invalid({ file: "This file holds no video. Choose a picture or a video." });
+  }
+  const soundPlays = !audio || (await audio.getCodec()) === "aac";
+  if (!playableEverywhere.test((await video.getCodecParameterString()) ?? "") || !soundPlays) {
+    throw unplayableVideo();
+  }
+  const tracks = audio ? [video, audio] : [video];
+  // Measured from the frames themselves, whatever the header claims.
+  const seconds = await input.computeDuration(tracks);
+  if (seconds > limits.videoSeconds + spareSeconds) {
+    throw invalid({
+      file: `A video can be at most ${limits.videoSeconds} seconds long. This one is ${Math.ceil(seconds)}.`,
+    });
+  }
+  await Promise.all(tracks.map(checkWhole));
+  return { width: await video.getDisplayWidth(), height: await video.getDisplayHeight(), trackCount: tracks.length };
+}
+
+/** A file that was cut off still lists every frame, and reading it just ends early. */
+async function checkWhole(track: InputTrack): Promise<void> {
+  let readable = 0;
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    readable += packet.data.length === packet.byteLength ? 1 : 0;
+  }
+  if (readable === 0 || readable < (await track.computePacketStats()).packetCount) {
+    throw new Error("Frames are missing.");
+  }
+}

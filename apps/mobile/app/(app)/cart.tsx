@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { CartScreen } from "@/src/features/cart";
+
+export default function CartRoute(): ReactElement {
+  const { supplier } = useLocalSearchParams<{ supplier?: string }>();
+  return <CartScreen supplierId={supplier} />;
+}

@@ -1,0 +1,100 @@
+import { useMutation } from "@tanstack/react-query";
+import { router, useIsFocused } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { Empty } from "@/components/ui/states";
+import { showToast } from "@/components/ui/toast";
+import { useActing } from "@/src/features/session";
+import { goToTab } from "@/src/lib/navigation";
+import type { Cart } from "./cart-rules";
+import { useCarts } from "./cart-store";
+import { ChangesDialog } from "./components/changes-dialog";
+import { sendCart, type Outcome } from "./send-cart";
+import { SupplierCart } from "./supplier-cart";
+
+type Sending = Pick<Cart, "supplier"> & { requestedDate: string };
+
+export function CartScreen({ supplierId }: { supplierId?: string }): ReactElement {
+  const { can } = useActing();
+  const focused = useIsFocused();
+  const carts = Object.values(useCarts((state) => state.carts));
+  const [chosenId, setChosenId] = useState(supplierId);
+  const cart = carts.find((each) => each.supplier.id === chosenId) ?? carts.at(-1);
+  // It lives here because a placed cart is removed, and its own screen with it.
+  const order = useMutation({
+    mutationFn: ({ supplier, requestedDate }: Sending) => sendCart(supplier, requestedDate),
+  });
+  const sentHere = order.variables?.supplier.id === cart?.supplier.id;
+
+  function handleOutcome(outcome: Outcome): void {
+    if (outcome.kind === "placed" && focused) {
+      const { id, number } = outcome.order;
+      router.replace({ pathname: "/orders/[id]", params: { id, ...(outcome.earlier && { earlier: "1" }) } });
+      showToast(`Order ${number} ${outcome.earlier ? "was already placed" : "placed"}`);
+    }
+  }
+
+  function handleSend(sending: Sending): void {
+    order.mutate(sending, { onSuccess: handleOutcome });
+  }
+
+  const header = (
+    <>
+      <BackRow fallback="/catalog" />
+      <PageHeading overline={cart ? "Cart" : undefined} title={cart?.supplier.name ?? "Cart"} />
+      {carts.length > 1 ? (
+        <ChipRow>
+          {[...carts].reverse().map(({ supplier, lines }) => (
+            <Chip
+              key={supplier.id}
+              label={supplier.name}
+              count={lines.length}
+              selected={supplier.id === cart?.supplier.id}
+              disabled={order.isPending}
+              onPress={() => setChosenId(supplier.id)}
+            />
+          ))}
+        </ChipRow>
+      ) : null}
+      {can("placeOrder") ? null : <Notice message="Your role cannot place orders. Owners, admins and buyers can." />}
+    </>
+  );
+
+  if (!cart) {
+    return (
+      <Page>
+        {header}
+        <Empty
+          icon="shopping-cart"
+          title="Your cart is empty"
+          message="Products that you add wait here, in one cart per supplier."
+          action={can("customer") ? { label: "Browse catalog", onPress: () => goToTab("/catalog") } : undefined}
+        />
+      </Page>
+    );
+  }
+  return (
+    <>
+      <SupplierCart
+        key={cart.supplier.id}
+        cart={cart}
+        header={header}
+        sending={order.isPending}
+        error={sentHere ? order.error : null}
+        onSend={(requestedDate) => handleSend({ supplier: cart.supplier, requestedDate })}
+      />
+      {order.data?.kind === "changed" && sentHere ? (
+        <ChangesDialog
+          changes={order.data}
+          lines={cart.lines}
+          onConfirm={() => handleSend(order.variables)}
+          onCancel={order.reset}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { addDays } from "date-fns/addDays";
+import { getISODay } from "date-fns/getISODay";
+import { parseISO } from "date-fns/parseISO";
+import { formatWeekday, toPlainDate } from "@/src/lib/dates";
+
+/** A supplier that names no weekdays is taken to deliver on all of them. */
+export function deliversOn(weekdays: readonly number[], day: string): boolean {
+  return weekdays.length === 0 || weekdays.includes(getISODay(parseISO(day)));
+}
+
+function dayAfter(day: string, count = 1): string {
+  return toPlainDate(addDays(parseISO(day), count));
+}
+
+/** The supplier's first delivery day after `day`. */
+export function nextDeliveryDay(weekdays: readonly number[], day: string): string {
+  const next = dayAfter(day);
+  return deliversOn(weekdays, next) ? next : nextDeliveryDay(weekdays, next);
+}
+
+/** Up to six delivery days in the coming fortnight, today included. */
+export function suggestedDays(weekdays: readonly number[], today: string): string[] {
+  return Array.from({ length: 15 }, (_, count) => dayAfter(today, count))
+    .filter((day) => deliversOn(weekdays, day))
+    .slice(0, 6);
+}
+
+export function dayName(day: string, today: string): string {
+  if (day === today) {
+    return "Today";
+  }
+  return day === dayAfter(today) ? "Tomorrow" : formatWeekday(day);
+}

@@ -1,0 +1,4 @@
+export { AddToCart } from "./add-to-cart";
+export { CartButton, openCart } from "./cart-button";
+export { CartScreen } from "./cart-screen";
+export { fillCart, useCartQuantity } from "./cart-store";

@@ -1,0 +1,154 @@
+import { api, formatMoney, newOrder, orderTotal, pastDateMessage } from "@larder/contract";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Field } from "@/components/ui/field";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { Text } from "@/components/ui/text";
+import { useActing } from "@/src/features/session";
+import { useOnline } from "@/src/lib/online";
+import { failureMessage, hasStatus, isRetryable } from "@/src/lib/request-error";
+import { space } from "@/src/lib/theme";
+import { useApiQuery } from "@/src/lib/use-api";
+import { unavailableNotice, type Cart } from "./cart-rules";
+import { changeCart } from "./cart-store";
+import { CartLineRow } from "./components/cart-line-row";
+import { ClearCartButton } from "./components/clear-cart-button";
+import { DeliveryFields } from "./components/delivery-fields";
+import { nextDeliveryDay } from "./delivery-days";
+import { useToday } from "./use-today";
+
+type Props = {
+  cart: Cart;
+  header: ReactNode;
+  sending: boolean;
+  error: unknown;
+  onSend: (requestedDate: string) => void;
+};
+
+export function SupplierCart({ cart, header, sending, error, onSend }: Props): ReactElement {
+  const { supplier, lines, note, dropped } = cart;
+  const mayOrder = useActing().can("placeOrder");
+  const online = useOnline();
+  const today = useToday();
+  const terms = useApiQuery(api.getSupplier, { params: { id: supplier.id } }).data;
+  const [mistyped, setMistyped] = useState<Record<string, boolean>>({});
+  const handleValidChange = useCallback(
+    (productId: string, valid: boolean) => setMistyped((before) => ({ ...before, [productId]: !valid })),
+    [],
+  );
+
+  const total = orderTotal(lines);
+  const shortfall = (terms?.minimumOrderCents ?? 0) - total;
+  const day = cart.requestedDate ?? nextDeliveryDay(terms?.deliveryDays ?? [], today);
+  const dayError = day < today ? pastDateMessage : undefined;
+  const noteError = newOrder.shape.note.safeParse(note).error?.issues[0]?.message;
+  const obstacle = [
+    !online && "You are offline. The cart is saved; order once you are back online.",
+    lines.some((line) => mistyped[line.productId]) && "Correct the marked quantity to order.",
+    dayError && "Choose a new delivery date to order.",
+    noteError && "Shorten the note to order.",
+  ].find(Boolean);
+  const failure = error && !hasStatus(error, 0) ? failureMessage(error) : undefined;
+
+  function edit(change: Partial<Cart>): void {
+    changeCart(supplier, (latest) => ({ ...latest, ...change }));
+  }
+
+  const footer = (
+    <>
+      {mayOrder && (obstacle || failure) ? (
+        <Text role="alert" variant="smallBold" tone={obstacle ? "amber" : "red"}>
+          {obstacle || failure}
+        </Text>
+      ) : null}
+      <View style={styles.checkout}>
+        <View>
+          <Text variant="small" tone="second">
+            Total without VAT
+          </Text>
+          <Text variant="section" testID="cart-total">
+            {formatMoney(total)}
+          </Text>
+        </View>
+        {mayOrder ? (
+          <Button
+            label={sending ? "Placing…" : error && isRetryable(error) ? "Retry order" : "Place order"}
+            busy={sending}
+            disabled={Boolean(obstacle)}
+            onPress={() => onSend(day)}
+            style={styles.place}
+          />
+        ) : null}
+      </View>
+    </>
+  );
+
+  return (
+    <Page footer={lines.length > 0 ? footer : undefined}>
+      {header}
+      {cart.unanswered && !sending ? (
+        <Notice
+          tone="amber"
+          title="This order is not confirmed"
+          message="No answer came to your last try. Send it again: it will not be ordered twice."
+        />
+      ) : null}
+      {dropped.length > 0 ? (
+        <Notice
+          tone="amber"
+          title={unavailableNotice(dropped.length)}
+          message={dropped.join(", ")}
+          action={{ label: "Dismiss", onPress: () => edit({ dropped: [] }) }}
+        />
+      ) : null}
+      {lines.length > 0 ? (
+        <>
+          <Card padding={0}>
+            {lines.map((line, index) => (
+              <CartLineRow
+                key={line.productId}
+                supplier={supplier}
+                line={line}
+                first={index === 0}
+                disabled={sending}
+                onValidChange={handleValidChange}
+              />
+            ))}
+          </Card>
+          {terms?.minimumOrderCents && shortfall > 0 ? (
+            <Notice
+              message={`${formatMoney(shortfall)} below the ${formatMoney(terms.minimumOrderCents)} minimum order. You can still send it.`}
+            />
+          ) : null}
+          <Card gap={16}>
+            <DeliveryFields
+              terms={terms}
+              today={today}
+              day={day}
+              error={dayError}
+              onChange={(requestedDate) => edit({ requestedDate })}
+            />
+            <Field
+              label="Note for the supplier"
+              placeholder="Back door, before 10:00"
+              multiline
+              readOnly={sending}
+              value={note}
+              error={noteError}
+              onChangeText={(typed) => edit({ note: typed })}
+            />
+          </Card>
+          <ClearCartButton supplier={supplier} disabled={sending} />
+        </>
+      ) : null}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkout: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xl, rowGap: space.sm },
+  place: { flexGrow: 1 },
+});

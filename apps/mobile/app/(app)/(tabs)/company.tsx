@@ -1,1 +1,1 @@
-export { View as default } from "react-native";
+export { CompanyScreen as default } from "@/src/features/company";

@@ -1,40 +1,53 @@
 import { api, limits, signInCode, type SignedIn } from "@larder/contract";
+import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/divider";
 import { FormField } from "@/components/ui/form-field";
 import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { WriteError } from "@/components/ui/write-error";
 import { useSchemaForm } from "@/src/lib/form";
 import { useApiMutation } from "@/src/lib/use-api";
+import { signInWithPasskey } from "./passkey";
 import { beginSession, useSession } from "./session-store";
 import { WelcomeCard } from "./welcome-card";
 
-type OnSignedIn = (signedIn: SignedIn) => Promise<void>;
+export type SignInMethod = "code" | "passkey";
+type OnSignedIn = (signedIn: SignedIn, method: SignInMethod) => unknown;
 
-export function SignInScreen({ onSignedIn = beginSession }: { onSignedIn?: OnSignedIn }): ReactElement {
-  const [step, setStep] = useState({ email: "", sent: false });
+type Props = { email?: string; lead?: string; onSignedIn?: OnSignedIn };
+
+const pitch = "Order from your suppliers, find new products and talk to the people who make them.";
+
+export function SignInScreen({ email = "", lead = pitch, onSignedIn = beginSession }: Props): ReactElement {
+  const [step, setStep] = useState({ email, sent: false });
   return step.sent ? (
     <CodeStep email={step.email} onSignedIn={onSignedIn} onBack={() => setStep({ ...step, sent: false })} />
   ) : (
-    <EmailStep email={step.email} onSent={(email) => setStep({ email, sent: true })} />
+    <EmailStep email={step.email} lead={lead} onSignedIn={onSignedIn} onSent={(to) => setStep({ email: to, sent: true })} />
   );
 }
 
-type EmailProps = { email: string; onSent: (email: string) => void };
+type EmailProps = Required<Props> & { onSent: (email: string) => void };
 
-function EmailStep({ email, onSent }: EmailProps): ReactElement {
+function EmailStep({ email, lead, onSignedIn, onSent }: EmailProps): ReactElement {
   const expired = useSession((session) => session.expired);
   const form = useSchemaForm(api.startSignIn.body, { email });
   const start = useApiMutation(api.startSignIn, { form, onSuccess: (_, { body }) => onSent(body.email) });
   const handleSubmit = form.handleSubmit((body) => start.mutate({ body }));
+  const passkey = useMutation({
+    mutationFn: () => signInWithPasskey(form.getValues("email").trim()),
+    onSuccess: (signedIn) => signedIn && onSignedIn(signedIn, "passkey"),
+  });
 
   return (
     <WelcomeCard
       title="Sign in"
-      lead="Order from your suppliers, find new products and talk to the people who make them."
+      lead={lead}
       footnote="New here? The same code creates your account."
     >
       {expired ? (
@@ -55,6 +68,14 @@ function EmailStep({ email, onSent }: EmailProps): ReactElement {
       />
       <WriteError error={start.formError} onRetry={handleSubmit} />
       <Button label={start.isPending ? "Sending…" : "Send code"} busy={start.isPending} onPress={handleSubmit} />
+      <View style={styles.or}>
+        <Divider style={styles.rule} />
+        <Text variant="small" tone="faint">or</Text>
+        <Divider style={styles.rule} />
+      </View>
+      <Button label="Sign in with a passkey" icon="key" variant="wash" busy={passkey.isPending} onPress={passkey.mutate} />
+      <WriteError error={passkey.error} onRetry={passkey.mutate} />
+      {passkey.data === null ? <Notice message="No passkey was used. Sign in with a code, then add one in Account." /> : null}
     </WelcomeCard>
   );
 }
@@ -65,7 +86,7 @@ const codeForm = z.object({ code: signInCode });
 
 function CodeStep({ email, onSignedIn, onBack }: CodeProps): ReactElement {
   const form = useSchemaForm(codeForm, { code: "" });
-  const verify = useApiMutation(api.verifyCode, { form, onSuccess: onSignedIn });
+  const verify = useApiMutation(api.verifyCode, { form, onSuccess: (signedIn) => onSignedIn(signedIn, "code") });
   const resend = useApiMutation(api.startSignIn, { onSuccess: () => showToast("A new code is on its way") });
   const handleSubmit = form.handleSubmit(({ code }) => verify.mutate({ body: { email, code } }));
 
@@ -105,6 +126,8 @@ function CodeStep({ email, onSignedIn, onBack }: CodeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  or: { flexDirection: "row", alignItems: "center", gap: 12, marginVertical: -4 },
+  rule: { flex: 1 },
   code: { fontSize: 22, fontWeight: "700", letterSpacing: 8, textAlign: "center" },
   others: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", marginVertical: -8 },
 });

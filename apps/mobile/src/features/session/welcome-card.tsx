@@ -6,7 +6,7 @@ import { Page } from "@/components/ui/page";
 import { Text } from "@/components/ui/text";
 import { colors, radii, shadows, space } from "@/src/lib/theme";
 
-type Props = { title: string; lead: string; children: ReactNode; footnote?: string };
+type Props = { title: string; lead: string; children?: ReactNode; footnote?: string };
 
 /** The centred card with the logo, for every step before the tabs. */
 export function WelcomeCard({ title, lead, children, footnote }: Props): ReactElement {

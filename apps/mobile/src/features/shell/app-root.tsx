@@ -1,10 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DefaultTheme, Slot, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { Column } from "@/components/layout/column";
 import { ToastHost } from "@/components/ui/toast";
 import { useSessionUpkeep } from "@/src/features/session";
+import { prepareOfflineStart } from "@/src/lib/offline-start";
 import { queryClient } from "@/src/lib/query-client";
 import { colors } from "@/src/lib/theme";
 
@@ -12,6 +13,7 @@ const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, bac
 
 export function AppRoot(): ReactElement {
   useSessionUpkeep();
+  useEffect(prepareOfflineStart, []);
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>

@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
+import { AccountLink } from "@/src/features/account";
 import { FirstCompanyScreen } from "@/src/features/company";
 import { SignInScreen, useSession } from "@/src/features/session";
 import { lastRoute } from "./last-route";
@@ -13,5 +14,5 @@ export function Landing(): ReactElement | null {
   if (!me) {
     return <SignInScreen />;
   }
-  return companyId ? <Redirect href={destination ?? lastRoute()} withAnchor /> : <FirstCompanyScreen />;
+  return companyId ? <Redirect href={destination ?? lastRoute()} withAnchor /> : <FirstCompanyScreen><AccountLink user={me.user} /></FirstCompanyScreen>;
 }

@@ -1,0 +1,1 @@
+export { EditCompanyScreen as default } from "@/src/features/company";

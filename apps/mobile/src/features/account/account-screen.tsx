@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { Card } from "@/components/ui/card";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { Row } from "@/components/ui/row";
+import { SignOutButton, useActing } from "@/src/features/session";
+import { DeletionBox } from "./deletion-box";
+import { LeaveButton } from "./leave-button";
+import { NameCard } from "./name-card";
+import { PasskeysCard } from "./passkeys-card";
+
+export function AccountScreen(): ReactElement {
+  const { user } = useActing();
+  return (
+    <Page>
+      <BackRow />
+      <PageHeading overline="Settings" title="Account" detail={user.email} />
+      <NameCard />
+      <Card padding={12}>
+        <Row icon="bell" title="Notification settings" detail="Choose what you hear about" onPress={() => router.push("/account/notifications")} />
+      </Card>
+      <PasskeysCard />
+      <LeaveButton />
+      <SignOutButton />
+      <DeletionBox user={user} />
+    </Page>
+  );
+}

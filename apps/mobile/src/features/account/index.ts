@@ -1,0 +1,2 @@
+export { AccountLink } from "./account-link";
+export { AccountScreen } from "./account-screen";

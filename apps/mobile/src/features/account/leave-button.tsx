@@ -1,0 +1,44 @@
+import { api } from "@larder/contract";
+import { useState, type ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { showToast } from "@/components/ui/toast";
+import { refreshQuietly, useActing } from "@/src/features/session";
+import { useApiMutation } from "@/src/lib/use-api";
+
+export function LeaveButton(): ReactElement {
+  const { company, membershipId } = useActing();
+  const [asking, setAsking] = useState(false);
+  const leave = useApiMutation(api.endMembership, {
+    onSuccess: () => {
+      refreshQuietly();
+      showToast(`You left ${company.name}`);
+    },
+  });
+
+  function handleClose(): void {
+    setAsking(false);
+    leave.reset();
+  }
+
+  return (
+    <>
+      <Button label="Leave company" icon="user-minus" variant="outline" onPress={() => setAsking(true)} />
+      {leave.error?.code === "last_owner" ? (
+        <ConfirmDialog visible title="You are the only owner" message={leave.error.message} onCancel={handleClose} />
+      ) : (
+        <ConfirmDialog
+          visible={asking}
+          title={`Leave ${company.name}?`}
+          message="You lose access at once, and need a new invitation to come back."
+          confirmLabel="Leave"
+          destructive
+          busy={leave.isPending || leave.isSuccess}
+          error={leave.error}
+          onConfirm={() => leave.mutate({ params: { id: membershipId } })}
+          onCancel={handleClose}
+        />
+      )}
+    </>
+  );
+}

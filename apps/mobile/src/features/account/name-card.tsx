@@ -1,0 +1,55 @@
+import { accountProfile, api } from "@larder/contract";
+import { useState, type ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { FormField } from "@/components/ui/form-field";
+import { showToast } from "@/components/ui/toast";
+import { WriteError } from "@/components/ui/write-error";
+import { PictureField } from "@/src/features/media";
+import { refreshQuietly, useActing } from "@/src/features/session";
+import { useSchemaForm } from "@/src/lib/form";
+import { useApiMutation } from "@/src/lib/use-api";
+
+export function NameCard(): ReactElement {
+  const { user } = useActing();
+  const form = useSchemaForm(accountProfile, { displayName: user.displayName, avatarUrl: user.avatarUrl });
+  const { isDirty } = form.formState;
+  const guard = useDiscardGuard(isDirty);
+  const [uploading, setUploading] = useState(false);
+  const save = useApiMutation(api.updateMe, {
+    form,
+    invalidates: [api.listMembers],
+    onSuccess: ({ displayName, avatarUrl }) => {
+      form.reset({ displayName, avatarUrl });
+      refreshQuietly();
+      showToast("Changes saved");
+    },
+  });
+  const handleSubmit = form.handleSubmit((body) => save.mutate({ body }));
+
+  return (
+    <Card padding={20} gap={16}>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        required
+        autoComplete="name"
+        autoCapitalize="words"
+        help="Shown on your orders, posts and comments."
+      />
+      <Controller
+        control={form.control}
+        name="avatarUrl"
+        render={({ field, fieldState }) => (
+          <PictureField label="Photo" value={field.value} error={fieldState.error?.message} onChange={field.onChange} onBusyChange={setUploading} />
+        )}
+      />
+      <WriteError error={save.formError} onRetry={handleSubmit} />
+      <Button label={save.isPending ? "Saving…" : "Save changes"} busy={save.isPending} disabled={!isDirty || uploading} onPress={handleSubmit} />
+      {guard.dialog}
+    </Card>
+  );
+}

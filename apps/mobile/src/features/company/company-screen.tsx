@@ -1,0 +1,83 @@
+import { api, formatMoney, type Company } from "@larder/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { TopBarSlot } from "@/components/layout/top-bar";
+import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Fact } from "@/components/ui/fact";
+import { Page } from "@/components/ui/page";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { companyTypeNames, refreshSession, roleNames, useActing } from "@/src/features/session";
+import { formatWeekdays } from "@/src/lib/dates";
+import { invalidate } from "@/src/lib/query-client";
+import { space } from "@/src/lib/theme";
+import { InvitationOffers } from "./invitation-offers";
+import { InvitationsCard, MembersCard } from "./team-cards";
+
+function refresh(): Promise<unknown> {
+  return Promise.allSettled([refreshSession(), invalidate(api.listMembers, api.listInvitations, api.listOwnInvitations)]);
+}
+
+export function CompanyScreen(): ReactElement {
+  const { company, role, can } = useActing();
+  return (
+    <Page onRefresh={refresh}>
+      <TopBarSlot>
+        {can("manageCompany") ? (
+          <Button label="Edit profile" icon="edit-2" variant="wash" size="sm" onPress={() => router.push("/company/edit")} />
+        ) : null}
+      </TopBarSlot>
+      <Card gap={12}>
+        <View style={styles.lead}>
+          <Avatar id={company.id} name={company.name} url={company.logoUrl} size={72} />
+          <View style={styles.names}>
+            <Text role="heading" aria-level={1} variant="title">
+              {company.name}
+            </Text>
+            <View style={styles.badges}>
+              <Badge label={companyTypeNames[company.type]} tone="blue" />
+              <Badge label={roleNames[role]} />
+            </View>
+          </View>
+        </View>
+        {company.description ? <Text tone="second">{company.description}</Text> : null}
+        <Divider />
+        <Fact icon="map-pin" label="Address" value={company.address} />
+        <Fact icon="phone" label="Phone" value={company.phone} />
+        <Fact icon="file-text" label="VAT number" value={company.vatNumber} />
+        <DeliveryFacts company={company} />
+      </Card>
+      <InvitationOffers />
+      {can("supplier") ? (
+        <Card padding={12}>
+          <Row icon="users" title="Followers" detail="The customers who follow you" onPress={() => router.push("/followers")} />
+        </Card>
+      ) : null}
+      <MembersCard />
+      <InvitationsCard />
+    </Page>
+  );
+}
+
+function DeliveryFacts({ company }: { company: Company }): ReactElement {
+  const { deliveryArea, deliveryDays, cutoffTime, minimumOrderCents } = company;
+  return (
+    <>
+      {deliveryArea ? <Fact icon="truck" label="Delivery area" value={deliveryArea} /> : null}
+      {deliveryDays.length > 0 ? <Fact icon="calendar" label="Delivery days" value={formatWeekdays(deliveryDays)} /> : null}
+      {cutoffTime ? <Fact icon="clock" label="Order cut-off" value={cutoffTime} /> : null}
+      {minimumOrderCents ? <Fact icon="shopping-cart" label="Minimum order" value={formatMoney(minimumOrderCents)} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  names: { flex: 1, gap: space.sm },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { BackRow } from "@/components/ui/back-row";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { space } from "@/src/lib/theme";
+import { InvitationOffers, useOwnInvitations } from "./invitation-offers";
+import { SetupForm } from "./setup-form";
+
+/** For a user without a company: their invitations, then the form, then `children`. */
+export function FirstCompanyScreen({ children }: { children: ReactNode }): ReactElement {
+  const invited = useOwnInvitations().length > 0;
+  return (
+    <Page contentStyle={styles.first}>
+      <PageHeading
+        overline="Welcome to Larder"
+        title={invited ? "Join your team" : "Set up your company"}
+        detail={
+          invited
+            ? "Accept your invitation, or set up a company of your own below."
+            : "You will be its owner. If your company is already here, ask an admin to invite you."
+        }
+      />
+      <InvitationOffers />
+      <SetupForm />
+      {children}
+    </Page>
+  );
+}
+
+export function NewCompanyScreen(): ReactElement {
+  return (
+    <Page>
+      <BackRow fallback="/company" />
+      <PageHeading overline="New company" title="Set up your company" detail="You will be its owner, and can switch between your companies." />
+      <SetupForm askBeforeLeaving />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ first: { gap: space.lg, paddingTop: space.x3 } });

@@ -1,0 +1,2 @@
+/** A phone app has its own files with it. */
+export function prepareOfflineStart(): void {}

@@ -35,6 +35,9 @@
       [tabindex="-1"]:focus-visible {
         outline: none;
       }
+      [data-glyphs]::before {
+        content: attr(data-glyphs);
+      }
     </style>
   </head>
   <body>

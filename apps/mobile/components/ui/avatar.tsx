@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { mediaUrl } from "@/src/lib/media-url";
 import { colorFor, colors, radii } from "@/src/lib/theme";
-import { Text } from "./text";
+import { Glyphs } from "./glyphs";
 
 type Props = { id: string; name: string; url?: string | null; size?: keyof typeof letterSizes };
 
@@ -13,13 +13,7 @@ const letterSizes = { 24: 10, 28: 11, 36: 13, 48: 17, 72: 24 } as const;
 export function Avatar({ id, name, url, size = 36 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: colorFor(id) }]}>
-      <Text
-        tone="onDark"
-        allowFontScaling={false}
-        style={[styles.letters, { fontSize: letterSizes[size], lineHeight: size }]}
-      >
-        {firstLetters(name)}
-      </Text>
+      <Glyphs text={firstLetters(name)} style={[styles.letters, { fontSize: letterSizes[size], lineHeight: size }]} />
       {url ? (
         <Image source={mediaUrl(url, "small")} recyclingKey={url} accessibilityLabel="" style={styles.picture} />
       ) : null}

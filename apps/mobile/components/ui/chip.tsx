@@ -20,7 +20,7 @@ export function Chip({ label, onPress, selected, count, icon, disabled, spokenLa
   return (
     <Pressable
       role="button"
-      aria-label={spokenLabel ?? (count === undefined ? label : `${label}, ${count}`)}
+      aria-label={spokenLabel ?? (count === undefined ? label : `${label}, ${count.toLocaleString("en")}`)}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { colors, radii } from "@/src/lib/theme";
-import { Text } from "./text";
+import { colors, fonts, radii } from "@/src/lib/theme";
+import { Glyphs } from "./glyphs";
 
 type Props = { count: number; style?: StyleProp<ViewStyle> };
 
@@ -12,9 +12,7 @@ export function CountMark({ count, style }: Props): ReactElement | null {
   }
   return (
     <View aria-hidden style={[styles.mark, style]}>
-      <Text variant="overline" tone="onDark" maxFontSizeMultiplier={1.2} style={styles.number}>
-        {count > 99 ? "99+" : count}
-      </Text>
+      <Glyphs text={count > 99 ? "99+" : String(count)} style={styles.number} />
     </View>
   );
 }
@@ -34,5 +32,5 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.blue,
   },
-  number: { letterSpacing: 0 },
+  number: { ...fonts.overline, letterSpacing: 0 },
 });

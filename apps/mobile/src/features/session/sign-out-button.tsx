@@ -12,7 +12,7 @@ export function SignOutButton(): ReactElement {
         visible={asking}
         title="Sign out of Larder?"
         message="Carts and drafts on this device will be removed."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         destructive
         onConfirm={() => void signOut()}
         onCancel={() => setAsking(false)}

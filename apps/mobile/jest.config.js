@@ -1,0 +1,27 @@
+const path = require("node:path");
+
+function project(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform["\\.[jt]sx?$"];
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: __dirname,
+    testMatch: ["<rootDir>/**/*.test.ts?(x)"],
+    testEnvironment: "<rootDir>/test/environment.js",
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transform: {
+      ...preset.transform,
+      "\\.[jt]sx?$": ["babel-jest", { ...babelOptions, configFile: path.join(__dirname, "babel.config.js") }],
+    },
+    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
+  };
+}
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/test/start-server.js",
+  globalTeardown: "<rootDir>/test/stop-server.js",
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

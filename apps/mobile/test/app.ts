@@ -1,0 +1,59 @@
+import path from "node:path";
+import { api } from "@larder/contract";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import * as SecureStore from "expo-secure-store";
+import { useSession } from "@/src/features/session";
+import { nobody, useIdentity } from "@/src/lib/identity";
+import { queryClient } from "@/src/lib/query-client";
+import { castFor } from "../../../e2e/support/server";
+
+export const cast = castFor({ url: process.env.EXPO_PUBLIC_SERVER_URL, dataDir: process.env.LARDER_TEST_DATA_DIR });
+
+/** Starts the real routes on a fresh install, signed in as `person` or, with null, signed out. */
+export async function openApp(person, initialUrl = "/") {
+  await AsyncStorage.clear();
+  await SecureStore.deleteItemAsync("larder.token");
+  if (person) {
+    const session = { me: await person.call(api.getMe), companyId: person.companyId ?? null };
+    await SecureStore.setItemAsync("larder.token", person.token);
+    await AsyncStorage.setItem("larder.session", JSON.stringify(session));
+  }
+  return restartApp(initialUrl);
+}
+
+/** Starts the app again, with whatever it has stored. */
+export function restartApp(initialUrl = "/") {
+  closeApp();
+  const app = renderRouter(path.join(__dirname, "../app"), { initialUrl });
+  jest.useRealTimers();
+  return app;
+}
+
+function closeApp() {
+  cleanup();
+  useIdentity.setState(nobody);
+  useSession.setState(useSession.getInitialState());
+}
+
+export async function press(name: string | RegExp, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function signInByCode(email: string) {
+  await fill("E-mail", email);
+  await press("Send code");
+  await fill("Code", await cast.readCode(email));
+  await press("Sign in");
+}
+
+afterEach(closeApp);
+afterAll(() => {
+  cast.closeSockets();
+  queryClient.clear();
+});

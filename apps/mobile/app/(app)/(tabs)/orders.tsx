@@ -1,1 +1,1 @@
-export { View as default } from "react-native";
+export { OrdersScreen as default } from "@/src/features/orders";

@@ -1,1 +1,1 @@
-export { View as default } from "react-native";
+export { ProductsScreen as default } from "@/src/features/products";

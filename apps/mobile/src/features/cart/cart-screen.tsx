@@ -87,7 +87,7 @@ export function CartScreen({ supplierId }: { supplierId?: string }): ReactElemen
         error={sentHere ? order.error : null}
         onSend={(requestedDate) => handleSend({ supplier: cart.supplier, requestedDate })}
       />
-      {order.data?.kind === "changed" && sentHere ? (
+      {order.isSuccess && order.data.kind === "changed" && sentHere ? (
         <ChangesDialog
           changes={order.data}
           lines={cart.lines}

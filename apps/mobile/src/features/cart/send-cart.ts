@@ -12,10 +12,13 @@ export type Outcome =
   /** `earlier`: a try whose answer was lost had already made the order, from the cart as it was then. */
   { kind: "placed"; order: Order; earlier: boolean } | ({ kind: "changed" } & Changes);
 
+/** The routes whose answers depend on what the company has bought. */
+const purchaseReaders = [api.listUsualProducts, api.listRecommendations, api.listProducts, api.getProduct, api.listCategories];
+
 function placed(supplier: CompanyBrief, order: Order, earlier: boolean): Outcome {
   changeCart(supplier, (cart) => withoutOrdered(cart, order));
   setCached(api.getOrder, { params: { id: order.id } }, order);
-  void invalidate(api.listOrders, api.listUsualProducts, api.listRecommendations, api.getProduct);
+  void invalidate(api.listOrders, ...purchaseReaders);
   return { kind: "placed", order, earlier };
 }
 

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { ProductEditorScreen } from "@/src/features/products";
+
+export default function EditProductRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ProductEditorScreen id={id} />;
+}

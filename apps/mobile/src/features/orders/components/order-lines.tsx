@@ -1,0 +1,46 @@
+import { formatMoney, packLabel, type Order } from "@larder/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Text } from "@/components/ui/text";
+import { space } from "@/src/lib/theme";
+
+export function OrderLines({ order: { lines, totalCents } }: { order: Order }): ReactElement {
+  // One width for all, so that the names line up.
+  const minWidth = 18 + 9 * Math.max(...lines.map((line) => line.quantity.toLocaleString("en").length));
+  return (
+    <Card title={lines.length === 1 ? "1 item" : `${lines.length} items`} gap={12}>
+      {lines.map((line) => (
+        <View key={line.id} testID="order-line" style={styles.line}>
+          <Text variant="bold" tone="blue" style={{ minWidth }}>{`${line.quantity.toLocaleString("en")} ×`}</Text>
+          <View style={styles.words}>
+            <Text variant="bold">{line.nameSnapshot}</Text>
+            <View style={styles.figures}>
+              <Text variant="small" tone="second" style={styles.pack}>
+                {[formatMoney(line.unitPriceCents), packLabel(line), line.sku].filter(Boolean).join(" · ")}
+              </Text>
+              <Text variant="bold">{formatMoney(line.lineTotalCents)}</Text>
+            </View>
+          </View>
+        </View>
+      ))}
+      <Divider />
+      <View style={styles.figures}>
+        <Text tone="second" style={styles.pack}>
+          Total without VAT
+        </Text>
+        <Text variant="section" testID="order-total">
+          {formatMoney(totalCents)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: space.xs },
+  words: { flex: 1 },
+  figures: { flexDirection: "row", alignItems: "baseline", gap: space.md },
+  pack: { flex: 1 },
+});

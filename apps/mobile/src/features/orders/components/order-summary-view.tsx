@@ -1,0 +1,45 @@
+import { formatMoney, type OrderSummary } from "@larder/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
+import { Text } from "@/components/ui/text";
+import { useActing } from "@/src/features/session";
+import { formatDay, formatWeekday } from "@/src/lib/dates";
+import { space } from "@/src/lib/theme";
+import { statusLooks } from "../status-looks";
+
+/** An order in a list: who with, what, when, how much and how far along. */
+export function OrderSummaryView({ order }: { order: OrderSummary }): ReactElement {
+  const { number, createdAt, requestedDate, leadingNames, lineCount, totalCents, status } = order;
+  const other = useActing().can("customer") ? order.supplier : order.customer;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.line}>
+        <Avatar id={other.id} name={other.name} url={other.logoUrl} />
+        <View style={styles.grows}>
+          <Text variant="bold" numberOfLines={2}>
+            {other.name}
+          </Text>
+          <Text variant="small" tone="second">{`Order ${number} · ${formatDay(createdAt)}`}</Text>
+        </View>
+        <Text variant="leadBold">{formatMoney(totalCents)}</Text>
+      </View>
+      <Text variant="small" tone="second" numberOfLines={1}>
+        {lineCount > 1 ? `${lineCount} items: ${leadingNames.join(", ")}` : leadingNames[0]}
+        {lineCount > leadingNames.length ? "…" : null}
+      </Text>
+      <View style={[styles.line, styles.ends]}>
+        <Text variant="smallBold">{`For ${formatWeekday(requestedDate)}`}</Text>
+        <Badge {...statusLooks[status]} dotted />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm },
+  line: { flexDirection: "row", alignItems: "center", columnGap: space.md },
+  ends: { flexWrap: "wrap", justifyContent: "space-between" },
+  grows: { flex: 1, gap: 2 },
+});

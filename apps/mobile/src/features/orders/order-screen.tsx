@@ -1,0 +1,72 @@
+import { api, type Order } from "@larder/contract";
+import type { ReactElement } from "react";
+import { TopBarSlot } from "@/components/layout/top-bar";
+import { BackRow } from "@/components/ui/back-row";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Fact } from "@/components/ui/fact";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { QueryPlaceholder } from "@/components/ui/states";
+import { CartButton } from "@/src/features/cart";
+import { useActing } from "@/src/features/session";
+import { formatWeekday } from "@/src/lib/dates";
+import { useApiQuery } from "@/src/lib/use-api";
+import { OrderActions } from "./components/order-actions";
+import { OrderLines } from "./components/order-lines";
+import { Timeline } from "./components/timeline";
+import { statusLooks } from "./status-looks";
+
+type Props = {
+  id: string;
+  /** The buyer edited the cart, not knowing that an unanswered try had made this order. */
+  placedEarlier?: boolean;
+};
+
+export function OrderScreen({ id, placedEarlier }: Props): ReactElement {
+  const query = useApiQuery(api.getOrder, { params: { id } });
+  const order = query.data;
+  return (
+    <>
+      <TopBarSlot>
+        <CartButton />
+      </TopBarSlot>
+      <Page onRefresh={query.refetch}>
+        <BackRow fallback="/orders">{order ? <Badge {...statusLooks[order.status]} dotted /> : null}</BackRow>
+        {placedEarlier ? (
+          <Notice
+            tone="amber"
+            title="Your earlier try went through"
+            message="This order lacks the changes that you made since. Anything you added is still in the cart."
+          />
+        ) : null}
+        {order ? <OrderDetails order={order} /> : <QueryPlaceholder what="the order" query={query} />}
+      </Page>
+      {order ? <OrderActions order={order} /> : null}
+    </>
+  );
+}
+
+function OrderDetails({ order }: { order: Order }): ReactElement {
+  const isCustomer = useActing().can("customer");
+  const other = isCustomer ? order.supplier : order.customer;
+  return (
+    <>
+      <Card gap={12}>
+        <PageHeading overline={`Order ${order.number}`} title={other.name} />
+        {order.rejectReason ? <Notice tone="red" title="Why it was rejected" message={order.rejectReason} /> : null}
+        {other.closedAt && !order.rejectReason ? <Notice tone="grey" message="This company has closed its account." /> : null}
+        <Fact icon="calendar" label="Delivery date" value={formatWeekday(order.requestedDate)} />
+        <Fact icon="map-pin" label="Deliver to" value={order.customer.address} />
+        {order.note ? <Fact icon="message-square" label="Note" value={order.note} /> : null}
+      </Card>
+      <OrderLines order={order} />
+      <Timeline events={order.events} />
+      <Card title={isCustomer ? "Supplier" : "Customer"} gap={12}>
+        <Fact icon="phone" label="Phone" value={other.phone} />
+        <Fact icon="file-text" label="VAT number" value={other.vatNumber} />
+      </Card>
+    </>
+  );
+}

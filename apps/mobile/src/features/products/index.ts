@@ -1,0 +1,2 @@
+export { ProductEditorScreen } from "./product-editor-screen";
+export { ProductsScreen } from "./products-screen";

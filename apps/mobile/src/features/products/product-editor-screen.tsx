@@ -1,0 +1,145 @@
+import { api, errorBody, type Product } from "@larder/contract";
+import { router } from "expo-router";
+import { useEffect, useState, type ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { FormActions } from "@/components/ui/form-actions";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import { showToast } from "@/components/ui/toast";
+import { WriteError } from "@/components/ui/write-error";
+import { ScanButton } from "@/src/features/scanner";
+import { useActing } from "@/src/features/session";
+import { useSchemaForm } from "@/src/lib/form";
+import { goBack } from "@/src/lib/navigation";
+import { cachedAnswers } from "@/src/lib/query-client";
+import { newRequestKey } from "@/src/lib/request-key";
+import { useApiMutation, useApiQuery } from "@/src/lib/use-api";
+import { ProductCards } from "./product-cards";
+import { blankProduct, changedFields, productForm, toTyped } from "./product-form";
+import { findByBarcode, showSavedProduct } from "./product-queries";
+
+function listedProduct(id: string): Product | undefined {
+  return cachedAnswers(api.listProducts)
+    .flatMap((page) => page.items)
+    .find((product) => product.id === id);
+}
+
+/** Edits the product `id`, or without one adds a product, starting from a scanned `barcode`. */
+export function ProductEditorScreen({ id = "", barcode }: { id?: string; barcode?: string }): ReactElement {
+  const mayEdit = useActing().can("editProducts");
+  const query = useApiQuery(api.getProduct, { params: { id } }, { enabled: mayEdit && id !== "", placeholder: () => listedProduct(id) });
+  if (mayEdit && (!id || query.data)) {
+    return <Editor product={query.data} barcode={barcode} />;
+  }
+  return (
+    <Page>
+      <BackRow />
+      {mayEdit ? (
+        <QueryPlaceholder what="the product" query={query} />
+      ) : (
+        <Empty icon="lock" title="You cannot edit products" message="Only a supplier's owners and admins can." />
+      )}
+    </Page>
+  );
+}
+
+function Editor({ product, barcode = "" }: { product: Product | undefined; barcode?: string }): ReactElement {
+  const form = useSchemaForm(productForm, product ? toTyped(product) : { ...blankProduct, barcode });
+  // Reading dirtyFields makes the form track them, which keepDirtyValues needs.
+  const { formState: { dirtyFields }, reset } = form;
+  const dirty = Object.keys(dirtyFields).length > 0;
+  const guard = useDiscardGuard(dirty);
+  const [idempotencyKey] = useState(newRequestKey);
+  const [uploading, setUploading] = useState(false);
+  const [holder, setHolder] = useState<Product>();
+
+  useEffect(() => product && reset(toTyped(product), { keepDirtyValues: true }), [product, reset]);
+
+  function handleSaved(saved: Product): void {
+    showSavedProduct(saved);
+    guard.release();
+    showToast(product ? "Product saved" : "Product added");
+    if (product) {
+      goBack("/products");
+    } else {
+      router.replace(`/products/${saved.id}`);
+    }
+  }
+
+  const saving = { form, invalidates: [api.listProducts, api.listCategories], onSuccess: handleSaved };
+  const update = useApiMutation(api.updateProduct, saving);
+  const create = useApiMutation(api.createProduct, {
+    ...saving,
+    onError(error, { body }) {
+      // An earlier try was saved though its answer was lost, so the latest changes are an edit of that product.
+      const id = errorBody.parse(error.body).existingId;
+      if (id) {
+        update.mutate({ params: { id }, body });
+      }
+    },
+  });
+  const save = update.isIdle ? create : update;
+  const handleSubmit = form.handleSubmit((fields) =>
+    product
+      ? update.mutate({ params: { id: product.id }, body: changedFields(product, fields) })
+      : update.variables
+        ? update.mutate({ ...update.variables, body: fields })
+        : create.mutate({ body: fields, idempotencyKey }),
+  );
+
+  function openInstead({ id }: Product): void {
+    guard.release();
+    router.replace(`/products/${id}/edit`);
+  }
+
+  async function handleScan(code: string): Promise<void> {
+    form.setValue("barcode", code, { shouldDirty: true, shouldValidate: true });
+    // Offline, the code is still worth having.
+    const known = await findByBarcode(code).catch(() => undefined);
+    if (known && !product && !dirty) {
+      openInstead(known);
+    } else if (known?.id !== product?.id) {
+      setHolder(known);
+    }
+  }
+
+  return (
+    <Page>
+      <BackRow fallback="/products" />
+      <PageHeading
+        overline="Your catalog"
+        title={product ? "Edit product" : "New product"}
+        detail="Every signed-in customer sees listed products and their prices."
+      />
+      <ProductCards
+        control={form.control}
+        scanButton={<ScanButton onScanned={(code) => void handleScan(code)} />}
+        onUploadingChange={setUploading}
+      />
+      <WriteError error={save.formError} onRetry={handleSubmit} />
+      <FormActions
+        submitLabel="Save product"
+        busyLabel="Saving…"
+        busy={save.isPending}
+        disabled={uploading}
+        onSubmit={handleSubmit}
+        onCancel={() => goBack("/products")}
+      />
+      {guard.dialog}
+      {holder ? (
+        <ConfirmDialog
+          visible
+          title={`${holder.name} already has this barcode`}
+          message="Opening it discards what you typed here."
+          confirmLabel="Open it"
+          cancelLabel="Keep editing"
+          onConfirm={() => openInstead(holder)}
+          onCancel={() => setHolder(undefined)}
+        />
+      ) : null}
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import { api, limits, type Product } from "@larder/contract";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { TopBarSlot } from "@/components/layout/top-bar";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice } from "@/components/ui/notice";
+import { PageHeading } from "@/components/ui/page-heading";
+import { PagedList } from "@/components/ui/paged-list";
+import { Empty } from "@/components/ui/states";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
+import { showFailure, showToast } from "@/components/ui/toast";
+import { useSettledValue } from "@/hooks/use-settled-value";
+import { ProductEntry } from "@/src/features/product-parts";
+import { ScanButton } from "@/src/features/scanner";
+import { useActing } from "@/src/features/session";
+import { space } from "@/src/lib/theme";
+import { useApiPages } from "@/src/lib/use-api";
+import { findByBarcode, stock } from "./product-queries";
+
+const addProduct = { label: "Add product", onPress: () => router.push("/products/new") };
+
+export function ProductsScreen(): ReactElement {
+  const mayEdit = useActing().can("editProducts");
+  const [typed, setTyped] = useState("");
+  const q = useSettledValue(typed.trim()) || undefined;
+  const products = useApiPages(api.listProducts, { query: { q, limit: 50 } }, { keepPrevious: true });
+  const corrected = products.data?.pages[0]?.correctedQuery;
+
+  async function handleScan(barcode: string): Promise<void> {
+    const known = await findByBarcode(barcode);
+    if (known) {
+      router.push(`/products/${known.id}${mayEdit ? "/edit" : ""}`);
+    } else if (mayEdit) {
+      router.push({ pathname: "/products/new", params: { barcode } });
+    } else {
+      showToast(`No product has the barcode ${barcode}.`, "info");
+    }
+  }
+
+  const heading = (
+    <PageHeading
+      overline="Your catalog"
+      title="Products"
+      trailing={
+        mayEdit ? (
+          <Button label="Load price list" icon="upload" variant="outline" size="sm" onPress={() => router.push("/price-list")} />
+        ) : null
+      }
+    />
+  );
+  return (
+    <>
+      <TopBarSlot>{mayEdit ? <Button {...addProduct} icon="plus" size="sm" /> : null}</TopBarSlot>
+      <PagedList
+        query={products}
+        what="products"
+        keyExtractor={(product) => product.id}
+        renderItem={({ item }) => <OwnProduct product={item} mayEdit={mayEdit} />}
+        search={{
+          label: "Search your products",
+          value: typed,
+          onChangeText: setTyped,
+          maxLength: limits.searchCharacters,
+          trailing: <ScanButton onScanned={(barcode) => void handleScan(barcode).catch(showFailure)} />,
+        }}
+        header={q ? corrected && <Notice icon="search" message={`Showing results for “${corrected}”.`} /> : heading}
+        empty={
+          q ? (
+            <Empty icon="search" title="No product matches" message="Try another name, a SKU or a barcode." />
+          ) : (
+            <Empty
+              icon="package"
+              title="No products yet"
+              message={
+                mayEdit
+                  ? "Load your price list from a CSV or Excel file, or add products one by one."
+                  : "Products appear here once an owner or admin adds them."
+              }
+              action={mayEdit ? { ...addProduct, label: "Add the first one" } : undefined}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+function OwnProduct({ product, mayEdit }: { product: Product; mayEdit: boolean }): ReactElement {
+  const { id, name, sku, category } = product;
+  const inStock = stock.useValue(id, product.inStock);
+  return (
+    <ProductEntry
+      product={{ ...product, inStock }}
+      detail={sku ? `${category} · ${sku}` : category}
+      action={
+        mayEdit ? <IconButton icon="edit-2" label={`Edit ${name}`} size="sm" onPress={() => router.push(`/products/${id}/edit`)} /> : null
+      }
+      control={
+        <View style={styles.stock}>
+          <Text aria-hidden variant="small" tone="second">
+            In stock
+          </Text>
+          <SwitchRow hideLabel label={`${name} in stock`} value={inStock} onChange={(next) => stock.set(id, next)} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ stock: { flexDirection: "row", alignItems: "center", gap: space.sm } });

@@ -1,0 +1,99 @@
+import { execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+
+export const checkout = fileURLToPath(new URL("../../..", import.meta.url));
+const builtProgram = [process.execPath, "--enable-source-maps", `${checkout}dist/server/larder.js`];
+
+type Env = Record<string, string | undefined>;
+type Launch = { command?: string[]; cwd?: string };
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+/** Rates that no test or benchmark reaches. */
+export const unlimitedRates = Object.fromEntries(
+  [
+    "REQUESTS_PER_MINUTE",
+    "SIGN_IN_STARTS_PER_MINUTE",
+    "CODES_PER_QUARTER_HOUR",
+    "INVITATIONS_PER_DAY",
+    "UPLOAD_MEGABYTES_PER_DAY",
+  ].map((name) => [name, "100000000"]),
+);
+
+/** Builds the server, or also the web app, if stale. */
+export function build(...parts: ("server" | "web")[]) {
+  execFileSync(process.execPath, ["scripts/build.mjs", ...parts], { cwd: checkout, stdio: "inherit" });
+}
+
+/** Runs the built program. It sees only the settings given, never those of the surrounding shell. */
+export function launch(args: string[], env: Env, { command = builtProgram, cwd }: Launch = {}) {
+  const [program = "", ...leading] = command;
+  const { PATH, HOME, TMPDIR } = process.env;
+  const child = spawn(program, [...leading, ...args], {
+    cwd,
+    env: { PATH, HOME, TMPDIR, PORT: "0", ...env },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding("utf8").on("data", (text) => {
+      output += text;
+      child.emit("output");
+    });
+  }
+  const stopOrphan = () => child.kill();
+  process.on("exit", stopOrphan);
+  const ended = once(child, "close").then(([status]) => {
+    process.off("exit", stopOrphan);
+    return { status: status as number | null, output };
+  });
+
+  /** Waits until the program has printed something that `find` accepts. */
+  async function printed(find: (output: string) => string | undefined): Promise<string> {
+    while (!find(output)) {
+      if (await Promise.race([ended, once(child, "output").then(() => false)])) {
+        throw new Error(`The program ended:\n${output}`);
+      }
+    }
+    return find(output) as string;
+  }
+
+  return { child, ended, printed, output: () => output };
+}
+
+/** The built server in a process of its own, once it is ready. */
+export async function startServerProcess(env: Env, how?: Launch) {
+  const { child, ended, printed, output } = launch([], env, how);
+  const address = await printed((text) => /Larder is running at (\S+)\n/.exec(text)?.[1]);
+  const codesRead = new Map<string, number>();
+  return {
+    /** On loopback, also where PUBLIC_URL names a proxy, which needs a fixed PORT. */
+    url: env.PUBLIC_URL ? `http://127.0.0.1:${env.PORT}` : address,
+    child,
+    ended,
+    output,
+    /** The next code printed for this address. Without SMTP_URL only. */
+    readCode(email: string) {
+      const nth = (codesRead.get(email) ?? 0) + 1;
+      codesRead.set(email, nth);
+      return printed((text) =>
+        text
+          .split(`Mail to ${email}: `)
+          .flatMap((mail, index) => (index > 0 && /^\d{6}(?= )/.exec(mail)) || [])
+          .at(nth - 1),
+      );
+    },
+    /** Resident megabytes, now and at their highest. Linux only. */
+    memory() {
+      const status = readFileSync(`/proc/${child.pid}/status`, "utf8");
+      const megabytes = (name: string) => Number(new RegExp(`${name}:\\s+(\\d+)`).exec(status)?.[1]) / 1024;
+      return { now: megabytes("VmRSS"), peak: megabytes("VmHWM") };
+    },
+    stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}

@@ -37,6 +37,81 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comment_bars" (
+	"supplier_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "comment_bars_supplier_id_customer_id_pk" PRIMARY KEY("supplier_id","customer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"author_id" uuid,
+	"company_id" uuid,
+	"reply_to_user_id" uuid,
+	"text" text NOT NULL,
+	"client_id" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"media" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"product_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"love_count" integer DEFAULT 0 NOT NULL,
+	"fire_count" integer DEFAULT 0 NOT NULL,
+	"public_comment_count" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"client_id" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "private_counts" (
+	"post_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"comment_count" integer NOT NULL,
+	CONSTRAINT "private_counts_post_id_company_id_pk" PRIMARY KEY("post_id","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_posts" (
+	"product_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "product_posts_product_id_created_at_post_id_pk" PRIMARY KEY("product_id","created_at","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "reactions_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	"done_through" integer DEFAULT -1 NOT NULL,
+	"waiting_since" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"url" text PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -248,6 +323,23 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_bars" ADD CONSTRAINT "comment_bars_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_bars" ADD CONSTRAINT "comment_bars_customer_id_companies_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_reply_to_user_id_users_id_fk" FOREIGN KEY ("reply_to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "private_counts" ADD CONSTRAINT "private_counts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "private_counts" ADD CONSTRAINT "private_counts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_posts" ADD CONSTRAINT "product_posts_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_posts" ADD CONSTRAINT "product_posts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_customer_id_companies_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_url_media_url_fk" FOREIGN KEY ("url") REFERENCES "public"."media"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +365,17 @@ CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--
 CREATE UNIQUE INDEX "invitations_one_pending" ON "invitations" USING btree ("company_id","email") WHERE "invitations"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_company_id_user_id_index" ON "memberships" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comment_bars_supplier_id_created_at_customer_id_index" ON "comment_bars" USING btree ("supplier_id","created_at","customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "comments_thread_id_position_index" ON "comments" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_by_supplier" ON "posts" USING btree ("supplier_id","created_at","id") WHERE not "posts"."deleted";--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_one_pinned" ON "posts" USING btree ("supplier_id") WHERE "posts"."pinned";--> statement-breakpoint
+CREATE INDEX "product_posts_post_id_index" ON "product_posts" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "reactions_post_id_created_at_user_id_index" ON "reactions" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "threads_subject_id_created_at_id_index" ON "threads" USING btree ("subject_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "threads_public" ON "threads" USING btree ("subject_id","created_at","id") WHERE "threads"."customer_id" is null;--> statement-breakpoint
+CREATE INDEX "threads_private" ON "threads" USING btree ("subject_id","customer_id","created_at","id") WHERE "threads"."customer_id" is not null;--> statement-breakpoint
+CREATE INDEX "threads_waiting" ON "threads" USING btree ("supplier_id","waiting_since","id") WHERE "threads"."waiting_since" is not null;--> statement-breakpoint
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_never_used" ON "media" USING btree ("created_at") WHERE not "media"."attached";--> statement-breakpoint
 CREATE INDEX "media_uses_url_index" ON "media_uses" USING btree ("url");--> statement-breakpoint

@@ -1,5 +1,6 @@
 export * from "./columns";
 export * from "./companies";
+export * from "./feed";
 export * from "./media";
 export * from "./notifications";
 export * from "./orders";

@@ -11,15 +11,15 @@ export function fileNamesOf(url: StoredMedia["url"]): string[] {
   return [url, ...copies].map((each) => path.basename(each));
 }
 
-/** Lends `use` a folder to work in. */
+/** Lends `run` a folder to work in. */
 export async function withScratchFolder<Result>(
   mediaDir: string,
-  use: (folder: string) => Promise<Result>,
+  run: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(path.join(mediaDir, incoming), { recursive: true });
   const folder = await mkdtemp(path.join(mediaDir, incoming, "upload-"));
   try {
-    return await use(folder);
+    return await run(folder);
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

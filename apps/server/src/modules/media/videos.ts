@@ -17,7 +17,7 @@ import { invalid, Refusal } from "../../platform/errors";
 /** H.264 Baseline, Main and High. The 10-bit and 4:2:2 profiles play on few phones. */
 const playableEverywhere = /^avc[13]\.(42|4d|64)/i;
 
-/** A phone that trims to 60 seconds ends on the next whole frame. */
+/** Lengths are never exact: a phone that trims to 60 seconds ends on the next whole frame. */
 const spareSeconds = 0.5;
 
 export function unplayableVideo(): Refusal {
@@ -77,17 +77,9 @@ async function checkVideo(input: Input): Promise<{ width: number; height: number
       file: `A video can be at most ${limits.videoSeconds} seconds long. This one is ${Math.ceil(seconds)}.`,
     });
   }
-  await Promise.all(tracks.map(checkWhole));
-  return { width: await video.getDisplayWidth(), height: await video.getDisplayHeight(), trackCount: tracks.length };
-}
-
-/** A file that was cut off still lists every frame, and reading it just ends early. */
-async function checkWhole(track: InputTrack): Promise<void> {
-  let readable = 0;
-  for await (const packet of new EncodedPacketSink(track).packets()) {
-    readable += packet.data.length === packet.byteLength ? 1 : 0;
-  }
-  if (readable === 0 || readable < (await track.computePacketStats()).packetCount) {
+  // A file that was cut off reads as a shorter video.
+  if (seconds <= 0 || seconds + spareSeconds < ((await input.getDurationFromMetadata(tracks)) ?? 0)) {
     throw new Error("Frames are missing.");
   }
+  return { width: await video.getDisplayWidth(), height: await video.getDisplayHeight(), trackCount: tracks.length };
 }

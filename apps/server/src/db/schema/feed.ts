@@ -1,0 +1,165 @@
+import { reactionKinds, type PostMedia } from "@larder/contract";
+import { sql } from "drizzle-orm";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { instant } from "./columns";
+import { companies } from "./companies";
+import { users } from "./people";
+import { products } from "./products";
+
+/** A deleted post keeps an empty row, so that its link can say so. Its row's lock guards all its counts. */
+export const posts = pgTable(
+  "posts",
+  {
+    id: uuid().primaryKey(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    media: jsonb().$type<PostMedia[]>().notNull().default([]),
+    productIds: uuid().array().notNull().default([]),
+    pinned: boolean().notNull().default(false),
+    deleted: boolean().notNull().default(false),
+    like: integer("like_count").notNull().default(0),
+    love: integer("love_count").notNull().default(0),
+    fire: integer("fire_count").notNull().default(0),
+    publicCommentCount: integer().notNull().default(0),
+    revision: integer().notNull().default(0),
+    clientId: text(),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (table) => [
+    index("posts_by_supplier")
+      .on(table.supplierId, table.createdAt, table.id)
+      .where(sql`not ${table.deleted}`),
+    uniqueIndex("posts_one_pinned")
+      .on(table.supplierId)
+      .where(sql`${table.pinned}`),
+  ],
+);
+
+/** `posts.productIds` the other way round, in the order in which a product lists its posts. */
+export const productPosts = pgTable(
+  "product_posts",
+  {
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    createdAt: instant().notNull(),
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id),
+  },
+  (table) => [primaryKey({ columns: [table.productId, table.createdAt, table.postId] }), index().on(table.postId)],
+);
+
+/** How many private comments each company sees on a post: a customer its own, the supplier all. */
+export const privateCounts = pgTable(
+  "private_counts",
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    commentCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.companyId] })],
+);
+
+export const reactions = pgTable(
+  "reactions",
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    kind: text({ enum: reactionKinds }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.postId] }),
+    index().on(table.postId, table.createdAt, table.userId),
+  ],
+);
+
+/** A thread has the id of its first comment. */
+export const threads = pgTable(
+  "threads",
+  {
+    id: uuid().primaryKey(),
+    subjectType: text({ enum: ["post", "product"] }).notNull(),
+    subjectId: uuid().notNull(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    /** Set for a private thread. */
+    customerId: uuid().references(() => companies.id),
+    replyCount: integer().notNull().default(0),
+    lastPosition: integer().notNull().default(0),
+    /** The last position that the supplier has marked as done. */
+    doneThrough: integer().notNull().default(-1),
+    waitingSince: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.subjectId, table.createdAt, table.id),
+    // A customer's page merges these two, and so never steps over other customers' private threads.
+    index("threads_public")
+      .on(table.subjectId, table.createdAt, table.id)
+      .where(sql`${table.customerId} is null`),
+    index("threads_private")
+      .on(table.subjectId, table.customerId, table.createdAt, table.id)
+      .where(sql`${table.customerId} is not null`),
+    index("threads_waiting")
+      .on(table.supplierId, table.waitingSince, table.id)
+      .where(sql`${table.waitingSince} is not null`),
+  ],
+);
+
+export const comments = pgTable(
+  "comments",
+  {
+    id: uuid().primaryKey(),
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id, { onDelete: "cascade" }),
+    /** 0 for the first comment. Given out under the thread's lock, so it follows the order of commits. */
+    position: integer().notNull(),
+    /** Author and company are null for a deleted first comment, which stays while it has replies. */
+    authorId: uuid().references(() => users.id),
+    companyId: uuid().references(() => companies.id),
+    replyToUserId: uuid().references(() => users.id),
+    text: text().notNull(),
+    clientId: text(),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (table) => [uniqueIndex().on(table.threadId, table.position), index().on(table.authorId)],
+);
+
+export const commentBars = pgTable(
+  "comment_bars",
+  {
+    supplierId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    customerId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.supplierId, table.customerId] }),
+    index().on(table.supplierId, table.createdAt, table.customerId),
+  ],
+);

@@ -1,0 +1,43 @@
+import { id as anId, sharePath, type CompanyBrief } from "@larder/contract";
+import { and, eq, isNull } from "drizzle-orm";
+import { companies, posts } from "../../db/schema";
+import type { Module } from "../../platform/endpoint";
+import type { Work } from "../../platform/work";
+import { deadEndPage, previewPage, stylesheet, stylesheetPath, type Target } from "./preview-page";
+
+/** The supplier behind a link, or why the link leads nowhere. */
+async function resolve({ db }: Work, { kind, id }: Target): Promise<CompanyBrief | string> {
+  const missing = `This ${kind} was not found`;
+  if (!anId.safeParse(id).success) {
+    return missing;
+  }
+  const [post] = kind === "post" ? await db.select().from(posts).where(eq(posts.id, id)) : [];
+  if (kind === "post" && post?.deleted !== false) {
+    return post ? "This post was deleted" : missing;
+  }
+  const [supplier] = await db
+    .select({ id: companies.id, name: companies.name, logoUrl: companies.logoUrl })
+    .from(companies)
+    .where(and(eq(companies.id, post?.supplierId ?? id), eq(companies.type, "supplier"), isNull(companies.closedAt)));
+  return supplier ?? missing;
+}
+
+export const linkPreviewsModule: Module = {
+  endpoints: [],
+  pages(app, newWork) {
+    app.get(stylesheetPath, (_request, reply) =>
+      reply.type("text/css; charset=utf-8").header("cache-control", "max-age=3600").send(stylesheet),
+    );
+    for (const kind of ["post", "supplier"] as const) {
+      app.get<{ Params: { id: string } }>(sharePath(kind, ":id"), async (request, reply) => {
+        const work = newWork();
+        const target = { kind, id: request.params.id };
+        const supplier = await resolve(work, target);
+        reply.type("text/html; charset=utf-8").header("cache-control", "no-cache");
+        return typeof supplier === "string"
+          ? reply.status(404).send(deadEndPage(supplier))
+          : previewPage(work.settings.PUBLIC_URL, target, supplier);
+      });
+    }
+  },
+};

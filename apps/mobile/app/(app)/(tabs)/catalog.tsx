@@ -1,1 +1,1 @@
-export { View as default } from "react-native";
+export { CatalogScreen as default } from "@/src/features/catalog";

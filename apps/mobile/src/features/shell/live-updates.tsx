@@ -1,3 +1,4 @@
+import { useCatalogUpkeep } from "@/src/features/catalog";
 import { useLiveNotifications } from "@/src/features/notifications";
 import { useLiveOrders } from "@/src/features/orders";
 
@@ -5,5 +6,6 @@ import { useLiveOrders } from "@/src/features/orders";
 export function LiveUpdates(): null {
   useLiveNotifications();
   useLiveOrders();
+  useCatalogUpkeep();
   return null;
 }

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { ProductScreen } from "@/src/features/catalog";
+
+export default function ProductRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ProductScreen key={id} id={id} />;
+}

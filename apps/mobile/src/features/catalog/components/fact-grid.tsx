@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Fact } from "@/components/ui/fact";
+import type { IconName } from "@/components/ui/icon";
+import { space } from "@/src/lib/theme";
+
+type Props = { facts: [icon: IconName, label: string, value: string | null][] };
+
+/** Facts in two columns where they fit. One without a value is left out. */
+export function FactGrid({ facts }: Props): ReactElement | null {
+  const cells = facts.flatMap(([icon, label, value]) =>
+    value ? (
+      <View key={label} style={[styles.cell, value.length > 32 && styles.wide]}>
+        <Fact icon={icon} label={label} value={value} />
+      </View>
+    ) : (
+      []
+    ),
+  );
+  return cells.length > 0 ? <View style={styles.grid}>{cells}</View> : null;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  cell: { flexGrow: 1, flexBasis: "45%", minWidth: 120 },
+  wide: { flexBasis: "100%" },
+});

@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
+import { colors, radii, sizes, space } from "@/src/lib/theme";
+import { RecommendedRow } from "./recommended-row";
+import { BlockHeading } from "./shelf";
+
+type Props = { followedOnly: boolean; onFollowedOnly: (on: boolean) => void };
+
+/** What Catalog shows above the suppliers while nothing is searched for. */
+export function HomeHeader({ followedOnly, onFollowedOnly }: Props): ReactElement {
+  return (
+    <>
+      <Card padding={12} style={styles.reorder}>
+        <Row
+          title="Quick reorder"
+          detail="Your favorites and past orders"
+          leading={
+            <View style={styles.mark}>
+              <Icon name="repeat" tone="blue" />
+            </View>
+          }
+          onPress={() => router.push("/reorder")}
+        />
+      </Card>
+      <RecommendedRow />
+      <BlockHeading
+        title="Suppliers"
+        action={<Chip label="Followed only" selected={followedOnly} onPress={() => onFollowedOnly(!followedOnly)} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reorder: { paddingVertical: 2 },
+  mark: {
+    width: sizes.tap - space.xs,
+    height: sizes.tap - space.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.md,
+    backgroundColor: colors.blueWash,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import type { ProductSearch } from "../use-product-search";
+import type { SearchInput } from "../use-search-input";
+
+type Props = {
+  input: SearchInput;
+  results: ProductSearch;
+  /** Given when something but the text narrows the search. */
+  onWiden?: () => void;
+};
+
+/** What stands in for a product list without rows: why it has none, and what to try. */
+export function NoProducts({ input, results, onWiden }: Props): ReactElement {
+  if (!results.items || results.outdated) {
+    return <QueryPlaceholder what="products" query={results.query} />;
+  }
+  const action = onWiden && { label: "Clear filters", onPress: onWiden };
+  if (results.source === "offline") {
+    const message =
+      "Offline, search covers what you have ordered, marked or seen. Check the spelling, or try again when connected.";
+    return <Empty icon="wifi-off" title="No saved product matches" message={message} action={action} />;
+  }
+  if (input.scanned) {
+    return <Empty icon="barcode" title="No product has this barcode" message="Try searching for its name." />;
+  }
+  if (onWiden) {
+    return (
+      <Empty icon="filter" title="No products match" message="There may be some without the filters." action={action} />
+    );
+  }
+  return input.text ? (
+    <Empty icon="search" title="No products match" message="Try fewer words, another name for it, or its SKU." />
+  ) : (
+    <Empty icon="package" title="No products yet" message="Products appear here as soon as they are listed." />
+  );
+}

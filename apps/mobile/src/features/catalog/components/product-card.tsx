@@ -1,0 +1,128 @@
+import { packLabel, type Product } from "@larder/contract";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { AddToCart } from "@/src/features/cart";
+import { PriceLine, ProductPicture, StockBadge } from "@/src/features/product-parts";
+import { useActing } from "@/src/features/session";
+import { formatDay } from "@/src/lib/dates";
+import { colors, pressedLooks, radii, sizes, space } from "@/src/lib/theme";
+import type { CatalogOptions } from "../catalog-store";
+import { FavoriteButton } from "../favorite-button";
+import { openProduct } from "../links";
+import { spokenProduct } from "../wording";
+import { MatchedText } from "./matched-text";
+
+type Props = { product: Product; words?: readonly string[] };
+type CardProps = Props & { /** Sits above the product, inside the card. */ lead?: ReactNode };
+
+/** A product in a list, in the mode that the user chose. */
+export const ListedProduct = memo(function ListedProduct({ mode, ...props }: Props & Pick<CatalogOptions, "mode">) {
+  return mode === "cards" ? <ProductCard {...props} /> : <ProductLine {...props} />;
+});
+
+export function ProductCard({ product, words, lead }: CardProps): ReactElement {
+  const shopping = useActing().can("customer");
+  return (
+    <Card testID="product" padding={12} gap={8}>
+      {lead}
+      <View style={styles.top}>
+        <Opener product={product}>
+          <ProductPicture product={product} side={72} style={!product.inStock && styles.faded} />
+          <View style={styles.words}>
+            <MatchedText text={product.name} words={words} variant="leadBold" numberOfLines={3} />
+            <MatchedText text={product.supplier.name} words={words} variant="small" tone="second" numberOfLines={1} />
+            <Standing product={product} />
+          </View>
+        </Opener>
+        {shopping ? <FavoriteButton product={product} variant="plain" style={styles.heart} /> : null}
+      </View>
+      <View style={styles.bottom}>
+        <View style={styles.words}>
+          <PriceLine product={product} variant="section" />
+          <Text variant="small" tone="second" numberOfLines={1}>
+            {packLabel(product)}
+          </Text>
+        </View>
+        <Purchase product={product} />
+      </View>
+    </Card>
+  );
+}
+
+function ProductLine({ product, words }: Props): ReactElement {
+  return (
+    <Card testID="product" padding={12} style={styles.line}>
+      <Opener product={product}>
+        <View style={styles.words}>
+          <MatchedText text={product.name} words={words} variant="bold" numberOfLines={2} />
+          <Text variant="small" tone="second" numberOfLines={1}>
+            {`${packLabel(product)} · ${product.supplier.name}`}
+          </Text>
+          <PriceLine product={product} variant="bold" />
+        </View>
+      </Opener>
+      <Purchase product={product} />
+    </Card>
+  );
+}
+
+function Opener({ product, children }: { product: Product; children: ReactNode }): ReactElement {
+  return (
+    <Pressable
+      role="link"
+      aria-label={spokenProduct(product)}
+      onPress={() => openProduct(product.id)}
+      style={({ pressed }) => [styles.opener, pressed && pressedLooks.row]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+function Standing({ product }: Props): ReactElement | null {
+  if (product.lastOrderedAt) {
+    return (
+      <View style={styles.standing}>
+        <Icon name="repeat" size={12} tone="blue" />
+        <Text
+          variant="smallBold"
+          tone="blue"
+          style={styles.shrink}
+        >{`Ordered ${formatDay(product.lastOrderedAt)}`}</Text>
+      </View>
+    );
+  }
+  return product.inStock && product.active ? (
+    <View style={styles.standing}>
+      <View style={styles.dot} />
+      <Text variant="small" tone="green">
+        In stock
+      </Text>
+    </View>
+  ) : null;
+}
+
+/** The way into the cart, or why there is none. */
+export function Purchase({ product }: Props): ReactElement | null {
+  const shopping = useActing().can("customer");
+  if (!product.inStock || !product.active) {
+    return <StockBadge product={product} />;
+  }
+  return shopping ? <AddToCart product={product} /> : null;
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", alignItems: "flex-start" },
+  opener: { flex: 1, flexDirection: "row", gap: space.md, minHeight: sizes.tap, borderRadius: radii.md },
+  words: { flex: 1, gap: 2 },
+  heart: { marginTop: -space.sm, marginRight: -space.xs },
+  faded: { opacity: 0.5 },
+  standing: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 2 },
+  shrink: { flexShrink: 1 },
+  dot: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.green },
+  bottom: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: sizes.tap + 2 },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: 10 },
+});

@@ -1,0 +1,71 @@
+import { packLabel, type Product } from "@larder/contract";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { PriceLine, ProductPicture } from "@/src/features/product-parts";
+import { pressedLooks, space } from "@/src/lib/theme";
+import { FavoriteButton } from "../favorite-button";
+import { openProduct } from "../links";
+import { spokenProduct } from "../wording";
+import { Purchase } from "./product-card";
+
+type Props = {
+  product: Product;
+  /** Why the product is here. */
+  reason?: string;
+  /** A round button over the picture, facing the heart. */
+  corner?: ReactNode;
+};
+
+export const TILE_WIDTH = 164;
+const PICTURE_HEIGHT = 100;
+
+/** A product on a `Shelf`. */
+export function ProductTile({ product, reason, corner }: Props): ReactElement {
+  return (
+    <Card testID="product" padding={0} style={styles.tile}>
+      <Pressable
+        role="link"
+        aria-label={reason ? `${spokenProduct(product)}. ${reason}` : spokenProduct(product)}
+        onPress={() => openProduct(product.id)}
+        style={({ pressed }) => [styles.opener, pressed && pressedLooks.tile]}
+      >
+        <ProductPicture product={product} side={PICTURE_HEIGHT} style={styles.picture} />
+        <View style={styles.words}>
+          <Text variant="bold" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="small" tone="second" numberOfLines={1}>
+            {`${packLabel(product)} · ${product.supplier.name}`}
+          </Text>
+          {reason ? (
+            <Text variant="small" tone="blue" numberOfLines={3} style={styles.reason}>
+              {reason}
+            </Text>
+          ) : null}
+          <View style={styles.price}>
+            <PriceLine product={product} />
+          </View>
+        </View>
+      </Pressable>
+      <View style={styles.purchase}>
+        <Purchase product={product} />
+      </View>
+      <View style={styles.corner}>{corner}</View>
+      <FavoriteButton product={product} size="sm" style={styles.heart} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: TILE_WIDTH },
+  opener: { flexGrow: 1 },
+  picture: { width: "100%", borderRadius: 0 },
+  words: { flexGrow: 1, gap: 2, paddingHorizontal: space.md, paddingTop: 10 },
+  reason: { marginTop: 2 },
+  price: { marginTop: "auto", paddingTop: space.xs },
+  purchase: { alignItems: "stretch", padding: space.md, paddingTop: space.sm },
+  corner: { position: "absolute", top: 2, left: 2 },
+  heart: { position: "absolute", top: 2, right: 2 },
+});

@@ -1,0 +1,44 @@
+import { api, limits } from "@larder/contract";
+import { useEffect } from "react";
+import { useActing } from "@/src/features/session";
+import { useLiveEvent } from "@/src/lib/live";
+import { invalidate } from "@/src/lib/query-client";
+import { useApiPages } from "@/src/lib/use-api";
+import { applyFollow } from "./supplier-cache";
+
+/** About what the device can save of one list. */
+const USUAL_PAGES = 10;
+
+/** Keeps ordered and favorite products on the device, and the catalog in step with what colleagues do. */
+export function useCatalogUpkeep(): void {
+  const { company, can } = useActing();
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useApiPages(
+    api.listUsualProducts,
+    { query: { limit: limits.pageSize } },
+    { enabled: can("customer"), saved: "always", refetchOnWindowFocus: false },
+  );
+  const pages = data?.pages.length ?? 0;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError && pages < USUAL_PAGES) {
+      void fetchNextPage();
+    }
+  }, [hasNextPage, isFetching, isError, pages, fetchNextPage]);
+
+  useLiveEvent("follow:changed", ({ companyId, supplierId, following }) => {
+    if (companyId === company.id) {
+      applyFollow(supplierId, following);
+    }
+  });
+  useLiveEvent("order:updated", ({ customerId, status }) => {
+    if (customerId === company.id && ["submitted", "cancelled", "rejected"].includes(status)) {
+      void invalidate(
+        api.listRecommendations,
+        api.listUsualProducts,
+        api.listProducts,
+        api.listCategories,
+        api.getProduct,
+      );
+    }
+  });
+}

@@ -1,3 +1,4 @@
+import { characterCount } from "@larder/contract";
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { colors, fonts, radii, sizes, space } from "@/src/lib/theme";
@@ -22,7 +23,7 @@ export function Field(props: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const counter = countTo
-    ? `${(input.value?.length ?? 0).toLocaleString("en")} / ${countTo.toLocaleString("en")}`
+    ? `${characterCount(input.value ?? "").toLocaleString("en")} / ${countTo.toLocaleString("en")}`
     : undefined;
   return (
     <FieldFrame {...{ label, required, help, error, hideLabel, style, noteId, counter }}>

@@ -10,7 +10,7 @@ type Props = {
   title?: string;
   tone?: Hue;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; spokenLabel?: string; onPress: () => void };
 };
 
 /** A tinted box that explains something in place, with at most one action. */
@@ -35,7 +35,7 @@ export function Notice({ message, title, tone = "blue", icon, action }: Props): 
           </Text>
         </View>
       </View>
-      {action ? <Button label={action.label} variant="outline" size="sm" onPress={action.onPress} /> : null}
+      {action ? <Button {...action} variant="outline" size="sm" /> : null}
     </View>
   );
 }

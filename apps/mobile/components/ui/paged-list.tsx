@@ -55,12 +55,6 @@ export function PagedList<Item>(props: Props<Item>): ReactElement {
   );
   const Separator = useMemo(() => separatorOf(gap), [gap]);
 
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError && !query.isPlaceholderData) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   return (
     <View style={styles.list}>
       {search ? <SearchDock {...search} hidden={dock.hidden} /> : null}
@@ -72,7 +66,7 @@ export function PagedList<Item>(props: Props<Item>): ReactElement {
         progressViewOffset={search ? DOCK_INSET : 0}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={0.4}
-        onEndReached={handleEndReached}
+        onEndReached={() => fetchNextRows(query)}
         onScroll={(event) => {
           if (search) {
             dock.onScroll(event);
@@ -90,7 +84,13 @@ export function PagedList<Item>(props: Props<Item>): ReactElement {
   );
 }
 
-function ListEnd({ what, query }: { what: string; query: Query<unknown> }): ReactElement | null {
+export function fetchNextRows(query: Query<unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError && !query.isPlaceholderData) {
+    void query.fetchNextPage({ cancelRefetch: false });
+  }
+}
+
+export function ListEnd({ what, query }: { what: string; query: Query<unknown> }): ReactElement | null {
   if (query.isFetchingNextPage) {
     return <Loading what={`more ${what}`} />;
   }

@@ -15,13 +15,15 @@ type Props = {
   onPress?: () => void;
   /** Makes the row one of a single choice, ticked when true. */
   checked?: boolean;
+  /** With `checked`: one of several that can be ticked together. */
+  multiple?: boolean;
   tone?: Ink;
   spokenLabel?: string;
 };
 
 /** One line of a list or menu: picture, bold line, small line, then a chevron, tick or control. */
 export function Row(props: Props): ReactElement {
-  const { title, detail, icon, leading, trailing, onPress, checked, tone, spokenLabel } = props;
+  const { title, detail, icon, leading, trailing, onPress, checked, multiple, tone, spokenLabel } = props;
   const content = (
     <>
       {icon ? <Icon name={icon} size={20} tone={tone ?? "second"} /> : leading}
@@ -35,7 +37,10 @@ export function Row(props: Props): ReactElement {
           </Text>
         ) : null}
       </View>
-      {checked ? <Icon name="check" tone="blue" /> : null}
+      {checked && !multiple ? <Icon name="check" tone="blue" /> : null}
+      {multiple ? (
+        <Icon name={checked ? "check-square" : "square"} size={20} tone={checked ? "blue" : "faint"} />
+      ) : null}
       {onPress && checked === undefined && !trailing ? <Icon name="chevron-right" tone="faint" /> : null}
     </>
   );
@@ -43,7 +48,7 @@ export function Row(props: Props): ReactElement {
     <View style={styles.row}>
       {onPress ? (
         <Pressable
-          role={checked === undefined ? "button" : "radio"}
+          role={checked === undefined ? "button" : multiple ? "checkbox" : "radio"}
           aria-checked={checked}
           aria-label={spokenLabel}
           onPress={() => onPress()}

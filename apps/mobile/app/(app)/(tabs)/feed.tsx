@@ -1,1 +1,1 @@
-export { View as default } from "react-native";
+export { FeedScreen as default } from "@/src/features/feed";

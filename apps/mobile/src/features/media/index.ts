@@ -6,3 +6,4 @@ export { PhotosDeniedDialog } from "./photos-denied-dialog";
 export { pickImages } from "./pick-images";
 export { pickVideo } from "./pick-video";
 export { unreadablePicture } from "./use-picture-uploads";
+export { AddTile, PictureTile, TileGrid } from "./tile-grid";

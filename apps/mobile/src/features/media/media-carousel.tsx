@@ -1,3 +1,4 @@
+import type { PostMedia } from "@larder/contract";
 import { useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Text } from "@/components/ui/text";
@@ -5,12 +6,12 @@ import { colors, radii, space } from "@/src/lib/theme";
 import { Pager } from "./pager";
 import { Picture } from "./picture";
 import { PictureViewer } from "./picture-viewer";
-import { describePicture, type ShownMedia } from "./shown-media";
+import { describePicture } from "./describe-picture";
 import { VideoTile } from "./video-tile";
 
 type Props = {
   /** Pictures, or one video. */
-  media: ShownMedia[];
+  media: PostMedia[];
   /** Replaces the full-screen viewer as what a tap on a picture opens. */
   onPressPicture?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -38,7 +39,7 @@ export function MediaCarousel({ media, onPressPicture, style }: Props): ReactEle
   );
 }
 
-function Pictures({ pictures, onPress }: { pictures: ShownMedia[]; onPress?: () => void }): ReactElement {
+function Pictures({ pictures, onPress }: { pictures: PostMedia[]; onPress?: () => void }): ReactElement {
   const [index, setIndex] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
 

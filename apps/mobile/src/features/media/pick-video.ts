@@ -13,7 +13,7 @@ import { cutStill } from "./video-still";
 export type PickedVideo =
   | { status: "picked"; video: LocalFile; still: LocalImage | null }
   | { status: "refused"; reason: string }
-  | { status: "cancelled" | "denied" | "failed" };
+  | { status: "cancelled" | "denied" };
 
 const MEGABYTE = 1024 * 1024;
 
@@ -50,6 +50,6 @@ export async function pickVideo(): Promise<PickedVideo> {
     const still = await cutStill(uri).catch(() => null);
     return { status: "picked", video: { uri, name: fileName ?? "video.mp4", mimeType }, still };
   } catch {
-    return { status: "failed" };
+    return { status: "refused", reason: "That file could not be read as a video. Choose an MP4 or MOV." };
   }
 }

@@ -1,14 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
-import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { WriteError } from "@/components/ui/write-error";
-import { colors, pressedLooks, radii, space } from "@/src/lib/theme";
+import { space } from "@/src/lib/theme";
 import { PhotosDeniedDialog } from "./photos-denied-dialog";
-import { Picture } from "./picture";
+import { AddTile, PictureTile, TileGrid } from "./tile-grid";
 import { unreadablePicture, usePictureUploads } from "./use-picture-uploads";
 
 type Props = FieldFrameProps & {
@@ -37,17 +35,28 @@ export function PictureGridField({ value, onChange, max, onBusyChange, ...frame 
   return (
     <FieldFrame {...frame} error={problem === "failed" ? unreadablePicture : frame.error}>
       <View style={styles.stack}>
-        <View style={styles.grid}>
+        <TileGrid>
           {value.map((url, index) => (
-            <Tile
+            <PictureTile
               key={url}
               url={url}
-              position={index + 1}
-              onRemove={() => onChange(value.filter((other) => other !== url))}
+              action={{
+                kind: "remove",
+                label: `Remove picture ${index + 1}`,
+                onPress: () => onChange(value.filter((other) => other !== url)),
+              }}
             />
           ))}
           {uploads.map(({ image, progress, error }, index) => (
-            <Tile key={image.uri} url={image.uri} position={value.length + index + 1} onRemove={() => drop(image)}>
+            <PictureTile
+              key={image.uri}
+              url={image.uri}
+              action={{
+                kind: "remove",
+                label: `Remove picture ${value.length + index + 1}`,
+                onPress: () => drop(image),
+              }}
+            >
               {error ? (
                 <Text variant="smallBold" tone="onDark" align="center">
                   Not uploaded
@@ -55,24 +64,12 @@ export function PictureGridField({ value, onChange, max, onBusyChange, ...frame 
               ) : (
                 <ProgressBar label="Uploading picture" value={progress} />
               )}
-            </Tile>
+            </PictureTile>
           ))}
           {room > 0 ? (
-            <View style={styles.cell}>
-              <Pressable
-                role="button"
-                aria-label="Add pictures"
-                onPress={() => void pick(room)}
-                style={({ pressed }) => [styles.square, styles.add, pressed && pressedLooks.tile]}
-              >
-                <Icon name="plus" size={20} tone="blue" />
-                <Text variant="smallBold" tone="blue">
-                  Add
-                </Text>
-              </Pressable>
-            </View>
+            <AddTile icon="plus" label="Add" spokenLabel="Add pictures" onPress={() => void pick(room)} />
           ) : null}
-        </View>
+        </TileGrid>
         <WriteError error={failed[0]?.error} onRetry={() => void handleRetry()} />
       </View>
       <PhotosDeniedDialog visible={problem === "denied"} onClose={clearProblem} />
@@ -80,40 +77,4 @@ export function PictureGridField({ value, onChange, max, onBusyChange, ...frame 
   );
 }
 
-type TileProps = { url: string; position: number; onRemove: () => void; children?: ReactNode };
-
-function Tile({ url, position, onRemove, children }: TileProps): ReactElement {
-  return (
-    <View style={styles.cell}>
-      <View style={styles.square}>
-        <Picture url={url} label={`Picture ${position}`} style={StyleSheet.absoluteFill} />
-        {children ? <View style={styles.veil}>{children}</View> : null}
-        <IconButton
-          icon="x"
-          label={`Remove picture ${position}`}
-          variant="scrim"
-          size="sm"
-          onPress={onRemove}
-          style={styles.remove}
-        />
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stack: { gap: space.sm },
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
-  cell: { width: "33.33%", padding: space.xs },
-  square: { aspectRatio: 1, borderRadius: radii.md, overflow: "hidden" },
-  add: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.xs,
-    borderWidth: 1,
-    borderColor: colors.blueBorder,
-    backgroundColor: colors.blueWash,
-  },
-  veil: { flex: 1, justifyContent: "flex-end", padding: space.sm, backgroundColor: colors.scrim },
-  remove: { position: "absolute", top: 0, right: 0 },
-});
+const styles = StyleSheet.create({ stack: { gap: space.sm } });

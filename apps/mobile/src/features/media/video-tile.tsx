@@ -1,3 +1,4 @@
+import type { PostMedia } from "@larder/contract";
 import { useEvent } from "expo";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
@@ -9,7 +10,6 @@ import { Text } from "@/components/ui/text";
 import { mediaUrl } from "@/src/lib/media-url";
 import { colors, pressedLooks, radii, space } from "@/src/lib/theme";
 import { Picture } from "./picture";
-import type { ShownMedia } from "./shown-media";
 
 /** The one tile that was started last. Every other shows its still, so two videos never sound at once. */
 const useStarted = create<{ tile: string | null; attempt: number }>(() => ({ tile: null, attempt: 0 }));
@@ -19,7 +19,7 @@ const WATCH_MS = 250;
 const BAR_HEIGHT_WITH_MARGIN = 80;
 
 /** A still with a play button. Nothing of the video is downloaded before the tap, unless it came without a still. */
-export function VideoTile({ video }: { video: ShownMedia }): ReactElement {
+export function VideoTile({ video }: { video: PostMedia }): ReactElement {
   const tile = useId();
   const attempt = useStarted((started) => (started.tile === tile ? started.attempt : 0));
 
@@ -32,8 +32,8 @@ export function VideoTile({ video }: { video: ShownMedia }): ReactElement {
   }
   return (
     <View style={styles.tile}>
-      {video.posterUrl ? (
-        <Picture url={video.posterUrl} size="medium" style={styles.fill} />
+      {video.stillUrl ? (
+        <Picture url={video.stillUrl} size="medium" style={styles.fill} />
       ) : (
         <FirstFrame url={video.url} />
       )}

@@ -4,6 +4,7 @@ import type { Href } from "expo-router";
 import { z } from "zod";
 import { create } from "zustand";
 import { removeStored } from "@/src/lib/device-storage";
+import { releaseAllFiles } from "@/src/lib/held-files";
 import { nobody, useIdentity } from "@/src/lib/identity";
 import { parseJson } from "@/src/lib/parse-json";
 import { request, setRefusalHandler } from "@/src/lib/request";
@@ -133,7 +134,7 @@ function endSession(reason: "expired" | "signedOut"): Promise<void> {
     await enter(null, null, null, { expired: reason === "expired", destination: null });
     await removeStored("cache", { userId });
     if (reason === "signedOut") {
-      await Promise.all([removeStored("state", { userId }), AsyncStorage.removeItem(SAVED_KEY)]);
+      await Promise.all([removeStored("state", { userId }), releaseAllFiles(), AsyncStorage.removeItem(SAVED_KEY)]);
     }
   });
 }

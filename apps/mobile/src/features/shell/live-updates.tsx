@@ -1,11 +1,15 @@
 import { useCatalogUpkeep } from "@/src/features/catalog";
+import { useLivePosts } from "@/src/features/feed";
 import { useLiveNotifications } from "@/src/features/notifications";
 import { useLiveOrders } from "@/src/features/orders";
+import { useLiveThreads } from "@/src/features/threads";
 
 /** Each feature's listeners that must run whichever screen is open. */
 export function LiveUpdates(): null {
   useLiveNotifications();
   useLiveOrders();
   useCatalogUpkeep();
+  useLivePosts();
+  useLiveThreads();
   return null;
 }

@@ -1,0 +1,1 @@
+export { BarredCustomersScreen as default } from "@/src/features/threads";

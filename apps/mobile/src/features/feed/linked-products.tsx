@@ -1,0 +1,74 @@
+import { api, packLabel, type Product } from "@larder/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { AddToCart } from "@/src/features/cart";
+import { PriceLine, ProductPicture } from "@/src/features/product-parts";
+import { setCached } from "@/src/lib/query-client";
+import { colors, pressedLooks, radii, sizes, space } from "@/src/lib/theme";
+
+/** A post's products at today's price and stock, each with its way into the cart. */
+export function LinkedProducts({ products }: { products: Product[] }): ReactElement | null {
+  if (products.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.box}>
+      {products.map((product, index) => (
+        <View key={product.id} style={[styles.row, index > 0 && styles.ruled]}>
+          <Pressable
+            role="link"
+            onPress={() => openProduct(product)}
+            style={({ pressed }) => [styles.product, pressed && pressedLooks.row]}
+          >
+            <ProductPicture product={product} side={48} />
+            <View style={styles.words}>
+              <Text variant="bold" numberOfLines={2}>
+                {product.name}
+              </Text>
+              <Text variant="small" tone="second">
+                {`${packLabel(product)} · `}
+                <Text variant="smallBold" tone={product.active && product.inStock ? "green" : "amber"}>
+                  {product.active ? (product.inStock ? "In stock" : "Out of stock") : "Unlisted"}
+                </Text>
+              </Text>
+              <PriceLine product={product} variant="bold" />
+            </View>
+          </Pressable>
+          <AddToCart product={product} style={styles.add} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function openProduct(product: Product): void {
+  setCached(api.getProduct, { params: { id: product.id } }, product);
+  router.push(`/products/${product.id}`);
+}
+
+const styles = StyleSheet.create({
+  box: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.page },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.sm,
+    padding: space.sm,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.line },
+  product: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: sizes.tap,
+    borderRadius: radii.sm,
+  },
+  words: { flex: 1, gap: 1 },
+  add: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,133 @@
+import { api, type Post } from "@larder/contract";
+import { router } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { TopBarSlot } from "@/components/layout/top-bar";
+import { BackRow } from "@/components/ui/back-row";
+import { Card } from "@/components/ui/card";
+import { LinkedText } from "@/components/ui/linked-text";
+import { Page } from "@/components/ui/page";
+import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { TextButton } from "@/components/ui/text-button";
+import { CartButton } from "@/src/features/cart";
+import { MediaCarousel } from "@/src/features/media";
+import { useActing } from "@/src/features/session";
+import { PlaceThreads } from "@/src/features/threads";
+import { refetchAfterwards } from "@/src/lib/amend-cache";
+import { goToTab } from "@/src/lib/navigation";
+import { hasStatus } from "@/src/lib/request-error";
+import { space } from "@/src/lib/theme";
+import { useApiQuery } from "@/src/lib/use-api";
+import { LinkedProducts } from "./linked-products";
+import { PostActions } from "./post-actions";
+import { PostByline } from "./post-byline";
+import { forgetPost, postInLists, shareWithLists } from "./post-cache";
+import { usePostWatch } from "./use-post-watch";
+
+type Props = { id: string; commentId?: string };
+
+export function PostScreen({ id, commentId }: Props): ReactElement {
+  const params = { id };
+  const query = useApiQuery(api.getPost, { params });
+  const { data, error, isFetchedAfterMount } = query;
+  const post = data ?? postInLists(id);
+  const isSupplier = useActing().can("supplier");
+
+  usePostWatch(id, () => {
+    void refetchAfterwards(api.getPost, { params });
+    void refetchAfterwards(api.listComments, { params });
+  });
+  useEffect(() => {
+    if (data && isFetchedAfterMount && !error) {
+      shareWithLists(data);
+    }
+  }, [data, isFetchedAfterMount, error]);
+
+  if (hasStatus(error, 404) || hasStatus(error, 422)) {
+    return <MissingPost id={id} deleted={error.code === "post_deleted"} />;
+  }
+  if (!post) {
+    return (
+      <Page>
+        <BackRow />
+        <QueryPlaceholder what="the post" query={query} />
+      </Page>
+    );
+  }
+  return (
+    <>
+      <TopBarSlot>
+        <CartButton supplierId={post.supplierId} />
+      </TopBarSlot>
+      <PlaceThreads
+        place={{ kind: "post", id }}
+        supplierName={post.supplier.name}
+        commentId={commentId}
+        onRefresh={query.refetch}
+        empty={
+          <Text tone="second" style={styles.none}>
+            {isSupplier
+              ? "No comments yet. Your customers' questions come here."
+              : "No comments yet. Ask the first question."}
+          </Text>
+        }
+      >
+        <BackRow />
+        <WholePost post={post} isOwn={isSupplier} />
+        <Text role="heading" aria-level={2} variant="capitals" tone="second" style={styles.heading}>
+          {post.commentCount === 0
+            ? "Comments"
+            : `${post.commentCount.toLocaleString("en")} ${post.commentCount === 1 ? "comment" : "comments"}`}
+        </Text>
+      </PlaceThreads>
+    </>
+  );
+}
+
+function WholePost({ post, isOwn }: { post: Post; isOwn: boolean }): ReactElement {
+  const reacted = Object.values(post.reactionCounts).some((count) => count > 0);
+  return (
+    <Card testID="post" padding={0}>
+      <MediaCarousel media={post.media} />
+      <View style={styles.body}>
+        <PostByline post={post} showPin />
+        {post.text ? <LinkedText text={post.text} variant="lead" selectable /> : null}
+        <LinkedProducts products={post.products} />
+        <PostActions post={post} />
+        {isOwn && reacted ? (
+          <TextButton
+            label="See who reacted"
+            onPress={() => router.push(`/posts/${post.id}/reactions`)}
+            style={styles.reactors}
+          />
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+function MissingPost({ id, deleted }: { id: string; deleted: boolean }): ReactElement {
+  useEffect(() => {
+    forgetPost(id);
+    return () => forgetPost(id);
+  }, [id]);
+  return (
+    <Page>
+      <BackRow />
+      <Empty
+        icon={deleted ? "trash-2" : "eye-off"}
+        title={deleted ? "This post was deleted" : "This post is not available"}
+        message={deleted ? "Its comments went with it." : "The link may be wrong. A supplier sees only its own posts."}
+        action={{ label: "Go to the Feed", onPress: () => goToTab("/feed") }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, padding: space.lg },
+  heading: { marginTop: space.sm, paddingHorizontal: space.xs },
+  none: { paddingVertical: space.sm, paddingHorizontal: space.xs },
+  reactors: { marginTop: -space.sm, marginBottom: -space.md },
+});

@@ -1,0 +1,57 @@
+import { api, withCounts, type Post, type PostCounts, type ReactionKind } from "@larder/contract";
+import type { IconName } from "@/components/ui/icon";
+import { showFailure } from "@/components/ui/toast";
+import { cacheShown } from "@/src/lib/amend-cache";
+import { useIdentity } from "@/src/lib/identity";
+import { createInstantWrite } from "@/src/lib/instant-write";
+import { request } from "@/src/lib/request";
+import type { Hue } from "@/src/lib/theme";
+import { amendPost } from "./post-cache";
+
+export const reactionLooks = {
+  like: { name: "Like", icon: "thumbs-up", filled: "thumbs-up-filled", hue: "blue" },
+  love: { name: "Love", icon: "heart", filled: "heart-filled", hue: "red" },
+  fire: { name: "Fire", icon: "flame", filled: "flame-filled", hue: "amber" },
+} as const satisfies Record<ReactionKind, { name: string; icon: IconName; filled: IconName; hue: Hue }>;
+
+/** Counts heard while a reaction is being sent. They may already hold it, and it would show twice. */
+const heldBack = new Map<string, PostCounts[]>();
+
+export function countsArrived(counts: PostCounts, own?: Pick<Post, "myReaction">): void {
+  const waiting = heldBack.get(counts.postId);
+  if (waiting && !own) {
+    waiting.push(counts);
+    return;
+  }
+  const { companyId } = useIdentity.getState();
+  amendPost(counts.postId, (post) => ({ ...withCounts(post, counts, companyId ?? ""), ...own }));
+}
+
+async function sendReaction(id: string, kind: ReactionKind | null): Promise<void> {
+  const heard: PostCounts[] = [];
+  heldBack.set(id, heard);
+  try {
+    const { myReaction, ...counts } = await request(api.setReaction, { params: { id }, body: { kind } });
+    countsArrived(counts, { myReaction });
+  } finally {
+    heldBack.delete(id);
+    heard.forEach((counts) => countsArrived(counts));
+  }
+}
+
+const reactions = createInstantWrite({ send: sendReaction, onSaved: cacheShown, onFailed: showFailure });
+
+export const react = reactions.set;
+
+/** The reader's reaction and the counts as they will be once the last tap is saved. */
+export function useReaction({ id, myReaction, reactionCounts }: Post): Pick<Post, "myReaction" | "reactionCounts"> {
+  const tapped = reactions.useValue(id, myReaction);
+  const counts = { ...reactionCounts };
+  if (myReaction) {
+    counts[myReaction] -= 1;
+  }
+  if (tapped) {
+    counts[tapped] += 1;
+  }
+  return { myReaction: tapped, reactionCounts: counts };
+}

@@ -1,0 +1,34 @@
+import { api } from "@larder/contract";
+import { Redirect, router } from "expo-router";
+import type { ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { Page } from "@/components/ui/page";
+import { QueryPlaceholder } from "@/components/ui/states";
+import { useActing } from "@/src/features/session";
+import { goBack } from "@/src/lib/navigation";
+import { useApiQuery } from "@/src/lib/use-api";
+import { blankDraft, draftOf, NEW_POST } from "./post-draft";
+import { PostForm } from "./post-form";
+
+export function NewPostScreen(): ReactElement {
+  if (!useActing().can("supplier")) {
+    return <Redirect href="/feed" />;
+  }
+  return <PostForm slot={NEW_POST} start={blankDraft} onSaved={({ id }) => router.replace(`/posts/${id}`)} />;
+}
+
+export function EditPostScreen({ id }: { id: string }): ReactElement {
+  const query = useApiQuery(api.getPost, { params: { id } });
+  if (!useActing().can("supplier")) {
+    return <Redirect href={`/posts/${id}`} />;
+  }
+  if (!query.data) {
+    return (
+      <Page>
+        <BackRow />
+        <QueryPlaceholder what="the post" query={query} />
+      </Page>
+    );
+  }
+  return <PostForm slot={id} start={draftOf(query.data)} onSaved={() => goBack()} />;
+}

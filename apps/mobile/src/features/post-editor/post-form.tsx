@@ -1,0 +1,185 @@
+import { errorBody, limits, type Post } from "@larder/contract";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { BackRow } from "@/components/ui/back-row";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { Field } from "@/components/ui/field";
+import { FormActions } from "@/components/ui/form-actions";
+import { Page } from "@/components/ui/page";
+import { PageHeading } from "@/components/ui/page-heading";
+import { showToast } from "@/components/ui/toast";
+import { WriteError } from "@/components/ui/write-error";
+import { postSaved } from "@/src/features/feed";
+import { useActing } from "@/src/features/session";
+import { goBack } from "@/src/lib/navigation";
+import { RequestError } from "@/src/lib/request-error";
+import { AttachmentsField } from "./attachments-field";
+import { byField, faultsOf } from "./draft-faults";
+import { isBlank, NEW_POST, saveDraft, savedDraft, useSavedDraft, type PostDraft } from "./post-draft";
+import { ProductsField } from "./products-field";
+import { publish } from "./publish";
+import { cancelUpload, uploadRest } from "./uploads";
+
+type Props = {
+  slot: string;
+  /** What the form holds until something is changed. */
+  start: PostDraft;
+  onSaved: (post: Post) => void;
+};
+
+const wordings = {
+  create: {
+    title: "New post",
+    submit: "Publish",
+    busy: "Publishing…",
+    done: "Post published",
+    discard: "Discard this draft?",
+  },
+  edit: { title: "Edit post", submit: "Save", busy: "Saving…", done: "Post saved", discard: "Discard your changes?" },
+};
+
+/** Writes or edits a post. Every change goes into a saved draft, so leaving loses nothing. */
+export function PostForm({ slot, start, onSaved }: Props): ReactElement {
+  const { company } = useActing();
+  const saved = useSavedDraft(slot);
+  const draft = saved ?? start;
+  const wording = wordings[slot === NEW_POST ? "create" : "edit"];
+  const [tried, setTried] = useState(false);
+  const [discarding, setDiscarding] = useState(false);
+  const hasWork = saved !== undefined && !isBlank(saved);
+
+  const save = useMutation({
+    mutationFn: () => publish(slot),
+    onSuccess: (post) => {
+      postSaved(post);
+      saveDraft(slot, null);
+      showToast(wording.done);
+    },
+    onError: (error) => {
+      // The earlier try went through and that post is gone, so its key can make no other.
+      if (error instanceof RequestError && error.code === "post_deleted") {
+        change(() => ({ key: null }));
+      }
+    },
+  });
+  const refusal = save.error instanceof RequestError ? save.error : undefined;
+  const existingId = errorBody.safeParse(refusal?.body).data?.existingId;
+  const faults = { ...byField(refusal?.fields ?? {}), ...(tried || draft.text.trim() ? faultsOf(draft) : {}) };
+  const shownInline = refusal?.status === 422 && Boolean(faults.text ?? faults.media ?? faults.productIds);
+
+  useEffect(() => void uploadRest(slot), [slot]);
+
+  function change(patch: (current: PostDraft) => Partial<PostDraft>): void {
+    const current = savedDraft(slot) ?? start;
+    saveDraft(slot, { ...current, ...patch(current) });
+  }
+
+  function handleSubmit(): void {
+    setTried(true);
+    if (Object.keys(faultsOf(draft)).length > 0) {
+      return;
+    }
+    if (saved) {
+      // Passed here, it is not called for an editor that has been left meanwhile.
+      save.mutate(undefined, { onSuccess: onSaved });
+    } else {
+      goBack();
+    }
+  }
+
+  function handleDiscard(): void {
+    setDiscarding(false);
+    draft.attachments.forEach(cancelUpload);
+    saveDraft(slot, null);
+    goBack();
+  }
+
+  function handleEditExisting(): void {
+    if (existingId) {
+      saveDraft(existingId, { ...draft, key: null });
+      saveDraft(slot, null);
+      router.replace(`/posts/${existingId}/edit`);
+    }
+  }
+
+  function handleKeepAsNew(): void {
+    change(() => ({ key: null }));
+    save.reset();
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          <WriteError error={shownInline || existingId ? null : save.error} onRetry={handleSubmit} />
+          <FormActions
+            submitLabel={wording.submit}
+            busyLabel={wording.busy}
+            busy={save.isPending}
+            onSubmit={handleSubmit}
+            onCancel={() => (hasWork ? setDiscarding(true) : handleDiscard())}
+          />
+        </>
+      }
+    >
+      <BackRow>{hasWork ? <Badge label="Draft saved" dotted /> : null}</BackRow>
+      <PageHeading
+        overline={company.name}
+        title={wording.title}
+        detail="Every signed-in customer can see your posts."
+      />
+      <Card padding={20} gap={16} style={save.isPending && styles.locked}>
+        <Field
+          label="Text"
+          placeholder="What is fresh today?"
+          multiline
+          editable={!save.isPending}
+          countTo={limits.postCharacters}
+          value={draft.text}
+          error={faults.text}
+          onChangeText={(text) => change(() => ({ text }))}
+          inputStyle={styles.text}
+        />
+        <AttachmentsField
+          slot={slot}
+          attachments={draft.attachments}
+          error={faults.media}
+          onChange={(next) => change(({ attachments }) => ({ attachments: next(attachments) }))}
+        />
+        <ProductsField
+          products={draft.products}
+          error={faults.productIds}
+          onChange={(products) => change(() => ({ products }))}
+        />
+      </Card>
+      <ConfirmDialog
+        visible={discarding}
+        title={wording.discard}
+        confirmLabel="Discard"
+        cancelLabel="Keep writing"
+        destructive
+        onConfirm={handleDiscard}
+        onCancel={() => setDiscarding(false)}
+      />
+      <ConfirmDialog
+        visible={existingId !== undefined}
+        title="This post is already published"
+        message="An earlier try went through, without your latest changes."
+        confirmLabel="Edit that post"
+        cancelLabel="Keep as a new draft"
+        onConfirm={handleEditExisting}
+        onCancel={handleKeepAsNew}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { minHeight: 132 },
+  // A change made now would miss the request, and go with the draft.
+  locked: { pointerEvents: "none" },
+});

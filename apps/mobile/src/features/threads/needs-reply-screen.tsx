@@ -1,0 +1,78 @@
+import type { PlacedThread } from "@larder/contract";
+import { Redirect, router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { BackRow } from "@/components/ui/back-row";
+import { Button } from "@/components/ui/button";
+import { PageHeading } from "@/components/ui/page-heading";
+import { PagedList } from "@/components/ui/paged-list";
+import { Empty } from "@/components/ui/states";
+import { useActing } from "@/src/features/session";
+import { aimAtThread } from "./comment-drafts";
+import { Composer } from "./composer";
+import { useNeedsReply } from "./needs-reply";
+import { NeedsReplyCard } from "./needs-reply-card";
+import { placeOf } from "./place";
+import { lastWordOf } from "./thread-changes";
+
+/** The team's shared list of threads whose last word is a customer's. */
+export function NeedsReplyScreen(): ReactElement {
+  const { company, can } = useActing();
+  const query = useNeedsReply();
+  const [answering, setAnswering] = useState<PlacedThread | null>(null);
+
+  if (!can("supplier")) {
+    return <Redirect href="/feed" />;
+  }
+  return (
+    <>
+      <PagedList
+        query={query}
+        what="threads"
+        keyExtractor={idOf}
+        renderItem={({ item }) => (
+          <NeedsReplyCard thread={item} answering={item.id === answering?.id} onReply={setAnswering} />
+        )}
+        header={
+          <>
+            <BackRow>
+              <Button
+                label="Barred customers"
+                variant="plain"
+                size="sm"
+                onPress={() => router.push("/barred-customers")}
+              />
+            </BackRow>
+            <PageHeading
+              overline={company.name}
+              title="Needs reply"
+              detail="Shared with your team. Whoever has waited longest is first."
+            />
+          </>
+        }
+        empty={
+          <Empty
+            icon="check-circle"
+            title="Every question is answered"
+            message="A thread comes here when a customer has the last word in it."
+          />
+        }
+      />
+      {answering ? (
+        <Composer
+          key={answering.id}
+          place={placeOf(answering)}
+          slot={answering.id}
+          supplierName={company.name}
+          restingAim={{ ...aimAtThread(answering), name: lastWordOf(answering).author?.displayName ?? "this thread" }}
+          autoFocus
+          onSent={() => setAnswering(null)}
+          onClose={() => setAnswering(null)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function idOf(thread: PlacedThread): string {
+  return thread.id;
+}

@@ -1,0 +1,81 @@
+import { api, type Comment } from "@larder/contract";
+import { create } from "zustand";
+import { cacheShown } from "@/src/lib/amend-cache";
+import { invalidateWhere } from "@/src/lib/query-client";
+import { request } from "@/src/lib/request";
+import { RequestError } from "@/src/lib/request-error";
+import { newRequestKey } from "@/src/lib/request-key";
+import { createSavedStore } from "@/src/lib/saved-store";
+import type { Aim } from "./comment-drafts";
+import { routesOf, type Place } from "./place";
+import { commentArrived, refetchPlace } from "./thread-cache";
+
+/** A comment that the server has not confirmed. Its key is both its `Idempotency-Key` and its `clientId`. */
+export type Outgoing = { key: string; place: Place; text: string; private: boolean; aim: Aim | null };
+
+/** An outgoing comment with neither was cut off by a restart. */
+type Attempt = { sending?: boolean; error?: unknown };
+
+const useOutbox = createSavedStore<{ comments: Outgoing[] }>("comment-outbox", { comments: [] });
+const useAttempts = create<Record<string, Attempt | undefined>>(() => ({}));
+
+export function useOutgoing(): Outgoing[] {
+  return useOutbox((outbox) => outbox.comments);
+}
+
+export function useAttempt(key: string): Attempt {
+  return useAttempts((attempts) => attempts[key]) ?? {};
+}
+
+function isWaiting(key: string | null): boolean {
+  return useOutbox.getState().comments.some((outgoing) => outgoing.key === key);
+}
+
+export function dropOutgoing(key: string | null): void {
+  if (key && isWaiting(key)) {
+    useOutbox.setState(({ comments }) => ({ comments: comments.filter((outgoing) => outgoing.key !== key) }));
+    useAttempts.setState(({ [key]: _over, ...rest }) => rest, true);
+  }
+}
+
+/** Shows a comment at once and sends it. Gives its key. */
+export function sendComment(comment: Omit<Outgoing, "key">): string {
+  const outgoing = { ...comment, key: newRequestKey() };
+  useOutbox.setState(({ comments }) => ({ comments: [...comments, outgoing] }));
+  void deliver(outgoing);
+  return outgoing.key;
+}
+
+function post({ key, place, text, aim, private: isPrivate }: Outgoing): Promise<Comment> {
+  const words = { text, clientId: key };
+  if (aim && !aim.threadId) {
+    return request(api.replyPrivately, { params: { id: aim.commentId }, body: words, idempotencyKey: key });
+  }
+  const body = { ...words, parentId: aim?.commentId, private: isPrivate };
+  return request(routesOf[place.kind].add, { params: { id: place.id }, body, idempotencyKey: key });
+}
+
+export async function deliver(outgoing: Outgoing): Promise<void> {
+  const { key, place } = outgoing;
+  useAttempts.setState({ [key]: { sending: true } });
+  try {
+    await useOutbox.written();
+    const saved = await post(outgoing);
+    // When the socket brought it first, it may since have been edited or deleted.
+    if (isWaiting(key)) {
+      commentArrived(saved);
+      void invalidateWhere(api.getPost, { params: { id: place.id } });
+      void invalidateWhere(api.listNeedsReply, {});
+    }
+  } catch (error) {
+    if (isWaiting(key)) {
+      useAttempts.setState({ [key]: { error } });
+    }
+    if (error instanceof RequestError && error.code === "barred") {
+      refetchPlace(place);
+    }
+    return;
+  }
+  await cacheShown();
+  dropOutgoing(key);
+}

@@ -14,7 +14,11 @@ function project(platform) {
       ...preset.transform,
       "\\.[jt]sx?$": ["babel-jest", { ...babelOptions, configFile: path.join(__dirname, "babel.config.js") }],
     },
-    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^lucide-react-native/icons/(.*)$": "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      "^@/(.*)$": "<rootDir>/$1",
+    },
   };
 }
 

@@ -20,6 +20,8 @@ type Props = {
   slot: string;
   /** What it answers until the user picks a comment. Without it, it starts a thread. */
   restingAim?: Aim;
+  /** Offers the supplier this private answer in place of a public one. */
+  privateAim?: Aim;
   onSent: (key: string) => void;
   /** Gives it a close button, for a screen that shows it only on demand. */
   onClose?: () => void;
@@ -31,7 +33,7 @@ const COUNTER_FROM = limits.commentCharacters - 200;
 
 /** The field under a thread list. It always says who will be able to read what is typed. */
 export function Composer(props: Props): ReactElement | null {
-  const { place, supplierName, slot, restingAim, onSent, onClose, autoFocus, inputRef } = props;
+  const { place, supplierName, slot, restingAim, privateAim, onSent, onClose, autoFocus, inputRef } = props;
   const isCustomer = useActing().can("customer");
   const draft = useCommentDraft(slot);
   const aim = draft.aim ?? restingAim ?? null;
@@ -62,6 +64,9 @@ export function Composer(props: Props): ReactElement | null {
           ) : null}
           <AudienceLine private={isPrivate} supplierName={supplierName} customerName={aim?.customerName} />
         </View>
+        {privateAim ? (
+          <PrivacyToggle label="Privately" on={isPrivate} onToggle={() => changeCommentDraft(slot, { aim: isPrivate ? null : privateAim })} />
+        ) : null}
         {draft.aim || onClose ? (
           <IconButton
             icon="x"
@@ -73,7 +78,7 @@ export function Composer(props: Props): ReactElement | null {
           />
         ) : null}
         {!aim && !isQuestion && isCustomer ? (
-          <PrivacyToggle on={isPrivate} onToggle={() => changeCommentDraft(slot, { onlySupplier: !isPrivate })} />
+          <PrivacyToggle label="Only the supplier" on={isPrivate} onToggle={() => changeCommentDraft(slot, { onlySupplier: !isPrivate })} />
         ) : null}
       </View>
       <View style={styles.entry}>
@@ -96,19 +101,19 @@ export function Composer(props: Props): ReactElement | null {
   );
 }
 
-function PrivacyToggle({ on, onToggle }: { on: boolean; onToggle: () => void }): ReactElement {
+function PrivacyToggle({ label, on, onToggle }: { label: string; on: boolean; onToggle: () => void }): ReactElement {
   const tone = on ? "amber" : "blue";
   return (
     <Pressable
       role="checkbox"
       aria-checked={on}
-      aria-label="Only the supplier"
+      aria-label={label}
       onPress={onToggle}
       style={({ pressed }) => [styles.toggle, styles.tall, pressed && pressedLooks.row]}
     >
       <Icon name={on ? "check-square" : "square"} size={16} tone={tone} />
       <Text variant="smallBold" tone={tone} maxFontSizeMultiplier={1.4}>
-        Only the supplier
+        {label}
       </Text>
     </Pressable>
   );

@@ -7,7 +7,7 @@ import { PageHeading } from "@/components/ui/page-heading";
 import { PagedList } from "@/components/ui/paged-list";
 import { Empty } from "@/components/ui/states";
 import { useActing } from "@/src/features/session";
-import { aimAtThread } from "./comment-drafts";
+import { aimAt, aimPrivatelyAt } from "./comment-drafts";
 import { Composer } from "./composer";
 import { useNeedsReply } from "./needs-reply";
 import { NeedsReplyCard } from "./needs-reply-card";
@@ -57,22 +57,27 @@ export function NeedsReplyScreen(): ReactElement {
           />
         }
       />
-      {answering ? (
-        <Composer
-          key={answering.id}
-          place={placeOf(answering)}
-          slot={answering.id}
-          supplierName={company.name}
-          restingAim={{ ...aimAtThread(answering), name: lastWordOf(answering).author?.displayName ?? "this thread" }}
-          autoFocus
-          onSent={() => setAnswering(null)}
-          onClose={() => setAnswering(null)}
-        />
-      ) : null}
+      {answering ? <Answer key={answering.id} thread={answering} onDone={() => setAnswering(null)} /> : null}
     </>
   );
 }
 
 function idOf(thread: PlacedThread): string {
   return thread.id;
+}
+
+function Answer({ thread, onDone }: { thread: PlacedThread; onDone: () => void }): ReactElement {
+  const last = lastWordOf(thread);
+  return (
+    <Composer
+      place={placeOf(thread)}
+      slot={thread.id}
+      supplierName={thread.subject.supplier.name}
+      restingAim={aimAt(last)}
+      privateAim={thread.private ? undefined : aimPrivatelyAt(last)}
+      autoFocus
+      onSent={onDone}
+      onClose={onDone}
+    />
+  );
 }

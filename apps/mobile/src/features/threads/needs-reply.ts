@@ -1,6 +1,7 @@
 import { api, type Thread } from "@larder/contract";
 import { showFailure } from "@/components/ui/toast";
 import { useActing } from "@/src/features/session";
+import { amendCached, cacheShown } from "@/src/lib/amend-cache";
 import { createInstantWrite } from "@/src/lib/instant-write";
 import { invalidate } from "@/src/lib/query-client";
 import { request } from "@/src/lib/request";
@@ -14,7 +15,11 @@ export function useNeedsReply(): ReturnType<typeof useApiPages<typeof api.listNe
 // Keyed by the last comment seen, so a customer's newer word is never marked done unread.
 const marks = createInstantWrite({
   send: (id, _done: boolean) => request(api.markThreadDone, { params: { id } }),
-  onSaved: () => invalidate(api.listNeedsReply, api.getThread),
+  async onSaved(id) {
+    amendCached(api.getThread, (thread) => (lastWordOf(thread).id === id ? { ...thread, waitingSince: null } : thread));
+    await invalidate(api.listNeedsReply);
+    await cacheShown();
+  },
   onFailed: showFailure,
 });
 

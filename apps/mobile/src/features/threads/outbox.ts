@@ -1,5 +1,6 @@
 import { api, type Comment } from "@larder/contract";
 import { create } from "zustand";
+import { showToast } from "@/components/ui/toast";
 import { cacheShown } from "@/src/lib/amend-cache";
 import { invalidateWhere } from "@/src/lib/query-client";
 import { request } from "@/src/lib/request";
@@ -56,11 +57,14 @@ function post({ key, place, text, aim, private: isPrivate }: Outgoing): Promise<
 }
 
 export async function deliver(outgoing: Outgoing): Promise<void> {
-  const { key, place } = outgoing;
+  const { key, place, aim } = outgoing;
   useAttempts.setState({ [key]: { sending: true } });
   try {
     await useOutbox.written();
     const saved = await post(outgoing);
+    if (aim && !aim.threadId) {
+      showToast(`Sent privately to ${aim.customerName}`);
+    }
     // When the socket brought it first, it may since have been edited or deleted.
     if (isWaiting(key)) {
       commentArrived(saved);

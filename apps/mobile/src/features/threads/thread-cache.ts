@@ -3,7 +3,7 @@ import { amendCached } from "@/src/lib/amend-cache";
 import { cachedAnswers, invalidateWhere } from "@/src/lib/query-client";
 import { request } from "@/src/lib/request";
 import { placeOf, routesOf, threadIdOf, type Place } from "./place";
-import { startThread, withEdit, withRemoval, withReplies } from "./thread-changes";
+import { startThread, withEdit, withNewReply, withRemoval, withReplies } from "./thread-changes";
 
 type ThreadChange = <T extends Thread>(thread: T) => T;
 
@@ -21,7 +21,7 @@ function amendThreads(place: Place, change: ThreadChange): void {
 export function commentArrived(comment: Comment): void {
   const place = placeOf(comment);
   if (comment.parentId) {
-    amendThreads(place, (thread) => withReplies(thread, [comment]));
+    amendThreads(place, (thread) => withNewReply(thread, comment));
     return;
   }
   amendList(place, (threads, page) =>

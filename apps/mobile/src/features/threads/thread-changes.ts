@@ -19,6 +19,13 @@ export function withReplies<T extends Thread>(thread: T, replies: Comment[]): T 
   return unseen.length > 0 ? { ...thread, replies: [...thread.replies, ...unseen].sort(oldestFirst) } : thread;
 }
 
+/** The thread with a reply that was just written, which either answers it or leaves it waiting. */
+export function withNewReply<T extends Thread>(thread: T, reply: Comment): T {
+  const grown = withReplies(thread, [reply]);
+  const waitingSince = reply.fromSupplier ? null : (thread.waitingSince ?? reply.createdAt);
+  return grown === thread ? thread : { ...grown, waitingSince };
+}
+
 export function withEdit<T extends Thread>(thread: T, edited: Comment): T {
   function edit<C extends Comment>(shown: C): C {
     const isNewer = shown.id === edited.id && !shown.deleted && (edited.editedAt ?? "") >= (shown.editedAt ?? "");

@@ -7,7 +7,6 @@ import { Card } from "@/components/ui/card";
 import { Page } from "@/components/ui/page";
 import { Empty, QueryPlaceholder } from "@/components/ui/states";
 import { useActing } from "@/src/features/session";
-import { useLiveEvent } from "@/src/lib/live";
 import { hasStatus } from "@/src/lib/request-error";
 import { useApiQuery } from "@/src/lib/use-api";
 import { Conversation } from "./conversation";
@@ -21,7 +20,6 @@ type Props = { id: string; commentId?: string };
 
 /** One thread by itself, under the post or product that it is about. */
 export function ThreadScreen({ id, commentId }: Props): ReactElement {
-  const { company } = useActing();
   const onReply = useApiQuery(api.getThread, { params: { id: commentId ?? id } }, { refetchOnWindowFocus: false });
   // The reply that was linked to may be gone while its thread lives on.
   const replyGone = commentId !== undefined && hasStatus(onReply.error, 404);
@@ -29,8 +27,6 @@ export function ThreadScreen({ id, commentId }: Props): ReactElement {
   const query = replyGone ? onThread : onReply;
   const thread = query.data ?? cachedWaitingThread(id);
   const threads = useMemo(() => (thread ? [thread] : []), [thread]);
-
-  useLiveEvent("needs-reply:changed", ({ companyId }) => companyId === company.id && void query.refetch());
 
   if (hasStatus(query.error, 404) || (thread && isEmptied(thread))) {
     return (
@@ -66,10 +62,11 @@ function ThreadLead({ thread }: { thread: PlacedThread }): ReactElement {
   const { title, imageUrl, supplier } = thread.subject;
   const place = placeOf(thread);
   const done = useMarkedDone(thread);
+  const isSupplier = useActing().can("supplier");
   return (
     <>
       <BackRow>
-        {thread.waitingSince && !done ? (
+        {isSupplier && thread.waitingSince && !done ? (
           <Button label="Mark done" icon="check" variant="wash" size="sm" onPress={() => markDone(thread)} />
         ) : null}
       </BackRow>

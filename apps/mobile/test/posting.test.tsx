@@ -1,0 +1,172 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { api, sharePath } from "@larder/contract";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import * as Linking from "expo-linking";
+import { createVideoPlayer } from "expo-video";
+import { Share } from "react-native";
+import { fileForm } from "../../../e2e/support/server";
+import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
+
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
+jest.mock("expo-file-system", () => ({ File: jest.fn(), UploadType: { MULTIPART: 1 } }));
+
+const picture = path.join(__dirname, "../assets/logo.png");
+const video = path.join(__dirname, "../../server/test/fixtures/portrait-located.mov");
+
+let phone: { resized: unknown[]; uploaded: string[]; lineDown: boolean; filesKept: boolean };
+
+/** A decoded 4032 by 3024 photo that saves as a real file. */
+function manipulate() {
+  const size = { width: 4032, height: 3024 };
+  const context = {
+    resize(wanted) {
+      phone.resized.push(wanted);
+      return context;
+    },
+    renderAsync: async () => ({ ...size, saveAsync: async () => ({ ...size, uri: picture }), release() {} }),
+    release() {},
+  };
+  return context;
+}
+
+/** The system's uploader: sends the file from disk to the real server. */
+function fileAt(uri: string) {
+  async function upload(url, { headers, fieldName, onProgress }) {
+    expect(fieldName).toBe("file");
+    if (phone.lineDown) {
+      throw new Error("The network connection was lost.");
+    }
+    onProgress({ bytesSent: 1, totalBytes: 2 });
+    const answer = await fetch(url, { method: "POST", headers, body: fileForm(readFileSync(uri), path.basename(uri)) });
+    phone.uploaded.push(uri);
+    return { status: answer.status, body: await answer.text() };
+  }
+  return { exists: phone.filesKept, upload };
+}
+
+function libraryGives(...assets) {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
+}
+
+beforeEach(() => {
+  phone = { resized: [], uploaded: [], lineDown: false, filesKept: true };
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockReset();
+  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: true });
+  jest.mocked(ImageManipulator.manipulate).mockImplementation(manipulate);
+  jest.mocked(File).mockImplementation(fileAt);
+});
+
+test("pictures are shrunk and uploaded, a failed one is retried, and the draft outlives a restart", async () => {
+  const dairy = await cast.supplier();
+  await openApp(dairy, "/posts/new");
+  await fill("Text", "This morning's wheels");
+  libraryGives({ uri: "file:///first.heic" });
+  await press("Add pictures");
+  await waitFor(() => expect(phone.uploaded).toHaveLength(1));
+  await waitFor(() => expect(screen.queryByLabelText("Uploading picture 1")).toBeNull());
+
+  phone.lineDown = true;
+  libraryGives({ uri: "file:///second.heic" });
+  await press("Add pictures");
+  await press("Retry picture 2");
+  await screen.findByText("Could not upload picture 2");
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(expect.objectContaining({ selectionLimit: 5 }));
+  expect(phone.resized).toEqual([{ width: 1600 }, { width: 1600 }]);
+
+  phone.lineDown = false;
+  restartApp("/posts/new");
+  await press("Publish");
+  await screen.findByText(/^No comments yet/);
+  expect(await dairy.all(api.getFeed)).toMatchObject([
+    { text: "This morning's wheels", media: [{ kind: "image" }, { kind: "image" }] },
+  ]);
+  expect(phone.uploaded).toHaveLength(2);
+});
+
+test("a file that the system has cleared is named, and nothing is published without it", async () => {
+  const dairy = await cast.supplier();
+  await openApp(dairy, "/posts/new");
+  phone.filesKept = false;
+  libraryGives({ uri: "file:///first.heic" });
+  await press("Add pictures");
+  await screen.findByText(/no longer on this device/);
+  await press("Publish");
+  await screen.findByText(/^Nothing was published/);
+  expect(await dairy.all(api.getFeed)).toEqual([]);
+});
+
+test("a video is asked for as H.264, checked against the limits, and sent with its still", async () => {
+  const release = jest.fn();
+  jest.mocked(createVideoPlayer).mockReturnValue({ replaceAsync: async () => {}, generateThumbnailsAsync: async () => [{}], release });
+  const dairy = await cast.supplier();
+  await openApp(dairy, "/posts/new");
+
+  libraryGives({ uri: video, duration: 75_000, fileSize: 1_000 });
+  await press("Add a video");
+  await screen.findByText("That video is 75 seconds long. Trim it to 60 or less.");
+  libraryGives({ uri: video, duration: 30_000, fileSize: 51 * 1024 * 1024 });
+  await press("Add a video");
+  await screen.findByText("That video is 51 MB. Choose one of 50 MB or less.");
+  expect(phone.uploaded).toEqual([]);
+
+  libraryGives({ uri: video, duration: 60_000, fileSize: 1_000, mimeType: "video/quicktime" });
+  await press("Add a video");
+  await screen.findByLabelText("Edit video");
+  await press("Publish");
+  await screen.findByLabelText("Play video");
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mediaTypes: ["videos"], videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720 }),
+  );
+  expect((await dairy.all(api.getFeed))[0].media).toMatchObject([{ kind: "video", stillUrl: expect.any(String) }]);
+  expect(release).toHaveBeenCalled();
+});
+
+test.each(["Add pictures", "Add a video"])("with photos denied, %s links to the settings", async (label) => {
+  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: false });
+  const openSettings = jest.spyOn(Linking, "openSettings").mockReset().mockResolvedValue();
+  await openApp(await cast.supplier(), "/posts/new");
+  await fill("Text", "Still here");
+  await press(label);
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(screen.getByLabelText("Text")).toHaveDisplayValue("Still here");
+});
+
+test("Share hands a text link to the system's sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const dairy = await cast.supplier("Alpine Dairy");
+  const post = await dairy.call(api.createPost, { body: { text: "Only for the signed-in" } });
+  await openApp(dairy, "/feed");
+  await press("Share");
+  expect(share).toHaveBeenCalledWith({ message: `A post by Alpine Dairy on Larder\n${cast.url}${sharePath("post", post.id)}` });
+});
+
+test("the shared page's link for the app opens the post, after signing in", async () => {
+  const dairy = await cast.supplier();
+  const chef = await cast.customer();
+  const post = await dairy.call(api.createPost, { body: { text: "Opened by its link" } });
+  const preview = await (await fetch(cast.url + sharePath("post", post.id))).text();
+  const [link] = /larder:[^"]+/.exec(preview);
+  expect(link).toBe(`${require("../app.json").expo.scheme}://posts/${post.id}`);
+
+  await openApp(null, link);
+  await signInByCode(chef.email);
+  await screen.findByText("Opened by its link");
+  expect(screen).toHavePathname(`/posts/${post.id}`);
+
+  await act(() => dairy.call(api.addComment, { params: { id: post.id }, body: { text: "Ask away" } }));
+  await press(/^Reply to/);
+  await fill("Write a reply", "From a phone");
+  await press("Send");
+  await screen.findByText("2 comments");
+});

@@ -319,6 +319,39 @@ CREATE TABLE "products" (
 	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_categories" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"listed" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"price_cents" integer NOT NULL,
+	"name_length" integer NOT NULL,
+	"base_price_cents" double precision NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"active" boolean NOT NULL,
+	"in_stock" boolean NOT NULL,
+	"category_key" text COLLATE "C" NOT NULL,
+	"category" text COLLATE "C" NOT NULL,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_suppliers" (
+	"supplier_id" uuid PRIMARY KEY NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	"listed" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"listed" integer NOT NULL,
+	"spelling_keys" text[] NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -394,4 +427,14 @@ CREATE INDEX "jobs_due_at_id_index" ON "jobs" USING btree ("due_at","id");--> st
 CREATE INDEX "outbox_due_at_id_index" ON "outbox" USING btree ("due_at","id");--> statement-breakpoint
 CREATE INDEX "favorites_product_id_index" ON "favorites" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "follows_supplier_id_created_at_customer_company_id_index" ON "follows" USING btree ("supplier_id","created_at","customer_company_id");--> statement-breakpoint
-CREATE INDEX "products_supplier_id_created_at_id_index" ON "products" USING btree ("supplier_id","created_at","id");
+CREATE INDEX "products_supplier_id_created_at_id_index" ON "products" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "search_entries_terms" ON "search_entries" USING gin ("terms");--> statement-breakpoint
+CREATE INDEX "search_entries_sort_name_product_id_index" ON "search_entries" USING btree ("sort_name","product_id");--> statement-breakpoint
+CREATE INDEX "search_entries_price_cents_product_id_index" ON "search_entries" USING btree ("price_cents","product_id");--> statement-breakpoint
+CREATE INDEX "search_entries_base_price_cents_product_id_index" ON "search_entries" USING btree ("base_price_cents","product_id");--> statement-breakpoint
+CREATE INDEX "search_entries_created_at_product_id_index" ON "search_entries" USING btree ("created_at","product_id");--> statement-breakpoint
+CREATE INDEX "search_entries_supplier_id_sort_name_product_id_index" ON "search_entries" USING btree ("supplier_id","sort_name","product_id");--> statement-breakpoint
+CREATE INDEX "search_entries_category_key_sort_name_product_id_index" ON "search_entries" USING btree ("category_key","sort_name","product_id");--> statement-breakpoint
+CREATE INDEX "search_suppliers_terms_index" ON "search_suppliers" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "search_words_spelling_keys_index" ON "search_words" USING gin ("spelling_keys") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "search_words_sound" ON "search_words" USING btree (metaphone("word", 12));

@@ -34,6 +34,20 @@ export function splitWords(text: string): string[] {
   return (fold(text).match(wordPattern) ?? []).map((piece) => plainWord(piece.replace(elision, "")));
 }
 
+const linkWords = new Set(
+  "and with of the in di del della con al alla e de du des la le et au aux y mit und von".split(" "),
+);
+
+/** Words such as "with" and "di", which a name may have or lack. */
+export function isLinkWord(word: string): boolean {
+  return linkWords.has(word);
+}
+
+/** The words that a search asks for. A link word counts only at the end, where it may be the start of another. */
+export function queryWords(query: string): string[] {
+  return splitWords(query).filter((word, at, all) => !isLinkWord(word) || at === all.length - 1);
+}
+
 /** Every word by which a text is found: its own, and both readings of "d'olive" and "O'Brien". */
 export function findableWords(text: string): string[] {
   return (fold(text).match(wordPattern) ?? []).flatMap((piece) =>
@@ -78,7 +92,7 @@ export function productMatcher(query: string): (product: Searchable) => boolean 
 
 /** A test that a text has every word of the query, in any order, joined or apart. */
 export function textMatcher(query: string): (text: string) => boolean {
-  const typed = splitWords(query);
+  const typed = queryWords(query);
   const tests = typed.map(wordTest);
   return (text) => {
     const words = findableWords(text);

@@ -1,6 +1,7 @@
 import type { Module } from "../platform/endpoint";
 import { accountModule } from "./account";
 import { authModule } from "./auth";
+import { catalogModule } from "./catalog";
 import { companiesModule } from "./companies";
 import { mediaModule } from "./media";
 import { notificationsModule } from "./notifications";
@@ -11,6 +12,7 @@ import { ordersModule } from "./orders";
 export const modules: Module[] = [
   accountModule,
   authModule,
+  catalogModule,
   companiesModule,
   mediaModule,
   notificationsModule,

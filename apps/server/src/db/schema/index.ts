@@ -7,3 +7,4 @@ export * from "./orders";
 export * from "./people";
 export * from "./platform";
 export * from "./products";
+export * from "./search";

@@ -1,0 +1,63 @@
+import { api, can, packLabel } from "@larder/contract";
+import { sql } from "drizzle-orm";
+import { memberships } from "../../db/schema";
+import { endpoint, type Actor } from "../../platform/endpoint";
+import { forbidden, found } from "../../platform/errors";
+import { creation } from "../../platform/idempotency";
+import type { Work } from "../../platform/work";
+import { attachMedia } from "../media";
+import { notify } from "../notifications";
+import { loadProduct } from "./load-products";
+import { lockProducts, newRow, storeRows, withChanges, type ProductRow } from "./save-products";
+
+async function attachPictures(work: Work, { companyId }: Actor, holderId: string, urls?: string[]): Promise<void> {
+  if (urls) {
+    await attachMedia(work, { holderId, urls, from: { companyId }, field: "imageUrls" });
+  }
+}
+
+/** The notice has the product's id, so a switch that is flicked to and fro leaves one row. */
+async function announceRestock(work: Work, actor: Actor, product: ProductRow): Promise<void> {
+  await notify(
+    work,
+    sql`${memberships.userId} in (select user_id from favorites where product_id = ${product.id})
+        and (select type from companies where id = ${memberships.companyId}) = 'customer'`,
+    {
+      id: product.id,
+      category: "content",
+      title: "Back in stock",
+      body: `${product.name} (${packLabel(product)}) from ${actor.companyName} can be ordered again.`,
+      targetType: "product",
+      targetId: product.id,
+    },
+    actor.userId,
+  );
+}
+
+export const editingEndpoints = [
+  creation(api.createProduct, {
+    async create(call, id) {
+      const { actor, body } = call;
+      await attachPictures(call, actor, id, body.imageUrls);
+      await storeRows(call, actor.companyId, [newRow(call, actor.companyId, id, body)]);
+      return loadProduct(call.db, actor, id);
+    },
+    load: ({ db, actor }, id) => loadProduct(db, actor, id),
+    describe: (product) => product.name,
+  }),
+
+  endpoint(api.updateProduct, async (call) => {
+    const { actor, body } = call;
+    if (!can(actor, "editProducts") && Object.keys(body).some((field) => field !== "inStock")) {
+      throw forbidden("Your role may only switch a product in or out of stock.");
+    }
+    const before = found((await lockProducts(call, actor.companyId, [call.params.id]))[0], "product");
+    const after = withChanges(call.now, before, body);
+    await attachPictures(call, actor, before.id, body.imageUrls);
+    if (after.active && after.inStock && !before.inStock) {
+      await announceRestock(call, actor, after);
+    }
+    await storeRows(call, actor.companyId, [after]);
+    return loadProduct(call.db, actor, before.id);
+  }),
+];

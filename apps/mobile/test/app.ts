@@ -1,7 +1,7 @@
 import path from "node:path";
 import { api } from "@larder/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
 import { useSession } from "@/src/features/session";
@@ -10,6 +10,8 @@ import { queryClient } from "@/src/lib/query-client";
 import { castFor } from "../../../e2e/support/server";
 
 export const cast = castFor({ url: process.env.EXPO_PUBLIC_SERVER_URL, dataDir: process.env.LARDER_TEST_DATA_DIR });
+
+let running: ReturnType<typeof renderRouter> | undefined;
 
 /** Starts the real routes on a fresh install, signed in as `person` or, with null, signed out. */
 export async function openApp(person, initialUrl = "/") {
@@ -25,16 +27,12 @@ export async function openApp(person, initialUrl = "/") {
 
 /** Starts the app again, with whatever it has stored. */
 export function restartApp(initialUrl = "/") {
-  closeApp();
-  const app = renderRouter(path.join(__dirname, "../app"), { initialUrl });
-  jest.useRealTimers();
-  return app;
-}
-
-function closeApp() {
-  cleanup();
+  running?.unmount();
   useIdentity.setState(nobody);
   useSession.setState(useSession.getInitialState());
+  running = renderRouter(path.join(__dirname, "../app"), { initialUrl });
+  jest.useRealTimers();
+  return running;
 }
 
 export async function press(name: string | RegExp, role = "button") {
@@ -52,7 +50,9 @@ export async function signInByCode(email: string) {
   await press("Sign in");
 }
 
-afterEach(closeApp);
+afterEach(() => {
+  running = undefined;
+});
 afterAll(() => {
   cast.closeSockets();
   queryClient.clear();

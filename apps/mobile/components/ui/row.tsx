@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { pressedLooks, radii, sizes, space, type Ink } from "@/src/lib/theme";
+import { colors, pressedLooks, radii, sizes, space, type Ink } from "@/src/lib/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -37,10 +37,9 @@ export function Row(props: Props): ReactElement {
           </Text>
         ) : null}
       </View>
-      {checked && !multiple ? <Icon name="check" tone="blue" /> : null}
-      {multiple ? (
-        <Icon name={checked ? "check-square" : "square"} size={20} tone={checked ? "blue" : "faint"} />
-      ) : null}
+      {checked === undefined ? null : (
+        <View style={[styles.ring, multiple && styles.box, checked && styles.ringChecked]}>{checked ? <Icon name="check" size={14} tone="onDark" /> : null}</View>
+      )}
       {onPress && checked === undefined && !trailing ? <Icon name="chevron-right" tone="faint" /> : null}
     </>
   );
@@ -75,5 +74,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radii.sm,
   },
+  ring: { width: 22, height: 22, alignItems: "center", justifyContent: "center", borderRadius: radii.full, borderWidth: 1, borderColor: colors.borderField },
+  box: { borderRadius: 6 },
+  ringChecked: { borderColor: colors.blue, backgroundColor: colors.blue },
   words: { flex: 1, gap: 2 },
 });

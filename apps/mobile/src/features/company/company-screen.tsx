@@ -19,6 +19,8 @@ import { space } from "@/src/lib/theme";
 import { InvitationOffers } from "./invitation-offers";
 import { InvitationsCard, MembersCard } from "./team-cards";
 
+const LONG_NAME = 28;
+
 function refresh(): Promise<unknown> {
   return Promise.allSettled([refreshSession(), invalidate(api.listMembers, api.listInvitations, api.listOwnInvitations)]);
 }
@@ -36,7 +38,7 @@ export function CompanyScreen(): ReactElement {
         <View style={styles.lead}>
           <Avatar id={company.id} name={company.name} url={company.logoUrl} size={72} />
           <View style={styles.names}>
-            <Text role="heading" aria-level={1} variant="title">
+            <Text role="heading" aria-level={1} variant={company.name.length > LONG_NAME ? "section" : "title"}>
               {company.name}
             </Text>
             <View style={styles.badges}>

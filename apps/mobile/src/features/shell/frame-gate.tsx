@@ -1,14 +1,14 @@
-import { Redirect, useUnstableGlobalHref } from "expo-router";
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { Redirect, router, useGlobalSearchParams, useUnstableGlobalHref } from "expo-router";
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { ActingContext, actingIn, useSession } from "@/src/features/session";
 import { Frame } from "./frame";
 
 /** Lets a member through to the frame. Everyone else, and every change of company, goes by way of the root address. */
 export function FrameGate(): ReactElement | null {
-  return useSession((session) => session.loaded) ? <LoadedGate /> : null;
+  return useSession((session) => session.loaded) ? <LoadedGate><Frame /></LoadedGate> : null;
 }
 
-function LoadedGate(): ReactElement {
+function LoadedGate({ children }: { children: ReactNode }): ReactElement {
   const me = useSession((session) => session.me);
   const companyId = useSession((session) => session.companyId);
   const acting = useMemo(() => actingIn(me, companyId), [me, companyId]);
@@ -19,12 +19,20 @@ function LoadedGate(): ReactElement {
     useSession.setState({ destination: arrival.companyId ? null : arrival.href });
   }, [arrival]);
 
+  // The router leaves its own `withAnchor` flag in the address.
+  const { initial } = useGlobalSearchParams();
+  useEffect(() => {
+    if (initial) {
+      router.setParams({ initial: undefined });
+    }
+  }, [initial]);
+
   if (!acting || companyId !== arrival.companyId) {
     return <Redirect href="/" />;
   }
   return (
     <ActingContext value={acting}>
-      <Frame />
+      {children}
     </ActingContext>
   );
 }

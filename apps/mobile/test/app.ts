@@ -1,8 +1,11 @@
 import path from "node:path";
 import { api } from "@larder/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { getMockContext } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
+import { store } from "expo-router/build/global-state/router-store";
+import { createElement } from "react";
 import * as SecureStore from "expo-secure-store";
 import { useSession } from "@/src/features/session";
 import { nobody, useIdentity } from "@/src/lib/identity";
@@ -11,7 +14,8 @@ import { castFor } from "../../../e2e/support/server";
 
 export const cast = castFor({ url: process.env.EXPO_PUBLIC_SERVER_URL, dataDir: process.env.LARDER_TEST_DATA_DIR });
 
-let running: ReturnType<typeof renderRouter> | undefined;
+const routes = getMockContext(path.join(__dirname, "../app"));
+let running: ReturnType<typeof render> | undefined;
 
 /** Starts the real routes on a fresh install, signed in as `person` or, with null, signed out. */
 export async function openApp(person, initialUrl = "/") {
@@ -30,9 +34,9 @@ export function restartApp(initialUrl = "/") {
   running?.unmount();
   useIdentity.setState(nobody);
   useSession.setState(useSession.getInitialState());
-  running = renderRouter(path.join(__dirname, "../app"), { initialUrl });
-  jest.useRealTimers();
-  return running;
+  // The router's own renderRouter starts fake timers, and whatever is scheduled under them never runs.
+  running = render(createElement(ExpoRoot, { context: routes, location: initialUrl }));
+  return Object.assign(running, { getPathname: () => store.getRouteInfo().pathname });
 }
 
 export async function press(name: string | RegExp, role = "button") {

@@ -44,6 +44,7 @@ for (const [name, value] of Object.entries(globalThis.nodeNetworking)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 configure({ asyncUtilTimeout: 30_000 });
 
 // Answers from a real server arrive when they will, and cannot be wrapped in act().

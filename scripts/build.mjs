@@ -1,7 +1,8 @@
 // Builds whichever of the server and the web app is stale. Name one to build it alone.
-import { cpSync, rmSync } from "node:fs";
-import { buildWeb } from "./build-web.mjs";
+import { cpSync, readFileSync, rmSync } from "node:fs";
 import { build } from "esbuild";
+import { buildWeb } from "./build-web.mjs";
+import { precompress } from "./precompress.mjs";
 import { whenStale } from "./when-stale.mjs";
 
 const shared = ["packages/contract/src", "pnpm-lock.yaml", "scripts"];
@@ -11,7 +12,7 @@ if (wanted.length === 0 || wanted.includes("server")) {
   await whenStale("dist/server", ["apps/server/src", "apps/server/migrations", ...shared], buildServer);
 }
 if (wanted.length === 0 || wanted.includes("web")) {
-  await whenStale("dist/web", ["apps/mobile", ...shared], buildWeb);
+  await whenStale("dist/web", ["apps/mobile", ...shared], (outdir) => buildWeb(outdir).then(() => precompress(outdir)));
 }
 
 async function buildServer(outdir) {
@@ -20,13 +21,11 @@ async function buildServer(outdir) {
     outdir,
     bundle: true,
     splitting: true,
-    sourcemap: true,
-    sourcesContent: false,
     platform: "node",
     target: "node20",
     format: "esm",
-    // These load binaries from their own folders.
-    external: ["sharp", "@electric-sql/pglite"],
+    // These load binaries from their own folders, so they are the installed package's only dependencies.
+    external: Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies),
     // Bundled CommonJS libraries still require Node's own modules.
     banner: { js: 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);' },
   });

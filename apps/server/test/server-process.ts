@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 export const checkout = fileURLToPath(new URL("../../..", import.meta.url));
-const builtProgram = [process.execPath, "--enable-source-maps", `${checkout}dist/server/larder.js`];
+const builtProgram = [process.execPath, `${checkout}dist/server/larder.js`];
 
 type Env = Record<string, string | undefined>;
 type Launch = { command?: string[]; cwd?: string };

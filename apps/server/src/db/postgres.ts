@@ -1,18 +1,20 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
-import type { Engine, EngineOptions } from "./engine";
-import { applyMigrations } from "./migrate";
+import { StartError } from "../platform/errors";
+import type { Engine } from "./engine";
+import { applyMigrations, type OpenOptions } from "./migrate";
 import { queryThrough } from "./pooled";
 
-const migrationLock = 7_252_337;
-
-export async function openPostgres(url: string, options: EngineOptions): Promise<Engine> {
+export async function openPostgres(url: string, options: OpenOptions): Promise<Engine> {
   const pool = new pg.Pool({
     connectionString: url,
     max: 12,
     connectionTimeoutMillis: 10_000,
     // Keeps each connection's prepared statements through a quiet spell.
     idleTimeoutMillis: 600_000,
+    // Notices a database host that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Compiling a query takes longer than any query here runs.
     options: "-c jit=off -c statement_timeout=60s -c timezone=UTC -c datestyle=ISO",
   });
@@ -20,13 +22,11 @@ export async function openPostgres(url: string, options: EngineOptions): Promise
   pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
 
   try {
-    const client = await pool.connect();
-    try {
-      await client.query(`set statement_timeout = 0; select pg_advisory_lock(${migrationLock})`);
-      await applyMigrations(drizzle(client));
-    } finally {
-      // Ending the connection frees the lock.
-      client.release(true);
+    await pool.query("select 1").catch((error: NodeJS.ErrnoException) => {
+      throw new StartError(`Could not connect to the PostgreSQL in DATABASE_URL: ${error.message || error.code}`);
+    });
+    if (options.migrate !== false) {
+      await applyMigrations(drizzle(pool));
     }
   } catch (error) {
     await pool.end();

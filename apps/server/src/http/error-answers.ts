@@ -1,13 +1,17 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
-import { invalid, Refusal, tooLarge } from "../platform/errors";
+import { isDatabaseOutage } from "../db/outage";
+import { invalid, Refusal, tooLarge, unavailable } from "../platform/errors";
 
 const mostFields = 50;
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, body } = toRefusal(error);
   if (status === 500) {
-    request.log.error({ err: error }, "A request failed");
+    request.log.error({ req: request, err: error }, "A request failed");
+  }
+  if (status === 503) {
+    reply.header("retry-after", 5);
   }
   void reply.status(status).send(body);
 }
@@ -28,6 +32,9 @@ function toRefusal(error: FastifyError): Refusal {
   }
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, { code: "bad_request", message: error.message });
+  }
+  if (isDatabaseOutage(error)) {
+    return unavailable("The server cannot reach its database just now. Try again in a moment.");
   }
   return new Refusal(500, { code: "server_error", message: "Something went wrong on the server. Try again." });
 }

@@ -1,24 +1,25 @@
-import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyInstance } from "fastify";
 import type { Pool } from "pg";
 import { Server } from "socket.io";
 import { identify } from "../modules/auth";
 import type { Module } from "../platform/endpoint";
 import { digest } from "../platform/ids";
-import { sessionRoom, userRoom, type LiveServer } from "../platform/live";
+import { dropSockets, sessionRoom, userRoom, type LiveServer } from "../platform/live";
 import type { Work } from "../platform/work";
+import { joinPeers } from "./peers";
 
-export function openSockets(
+const everyone = "everyone";
+
+export async function openSockets(
   app: FastifyInstance,
   pool: Pool | undefined,
   modules: Module[],
   newWork: () => Work,
-): LiveServer {
+): Promise<LiveServer> {
   const io: LiveServer = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4_096 });
   if (pool) {
-    io.adapter(
-      createAdapter(pool, { errorHandler: (err) => app.log.error({ err }, "Live events could not cross servers") }),
-    );
+    // Clients refetch whenever they reconnect.
+    await joinPeers(io, pool, app.log, () => dropSockets(newWork(), everyone));
   }
 
   io.use((socket, next) => {
@@ -33,7 +34,7 @@ export function openSockets(
   });
 
   io.on("connection", (socket) => {
-    void socket.join([userRoom(socket.data.userId), sessionRoom(digest(socket.data.token))]);
+    void socket.join([everyone, userRoom(socket.data.userId), sessionRoom(digest(socket.data.token))]);
     modules.forEach((module) => module.onSocket?.(socket, newWork));
     // A sign-out between the first check and the join would have missed this socket.
     identify(newWork(), socket.data.token).then(

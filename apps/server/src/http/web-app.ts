@@ -3,12 +3,26 @@ import type { FastifyInstance } from "fastify";
 import { bundledPath } from "../bundled-path";
 import { notFound } from "../platform/errors";
 
-/** Serves the web build. Any other page address belongs to the app's router. */
+const hashedFile = /^\/(_expo\/static|assets)\//;
+const notAPage = /^\/(api|media|_expo|assets|\.well-known)(\/|$)|^\/(index\.html)?$/;
+
+/** Serves the web build, with the compressed copies made by the build. Any other page belongs to the app's router. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, { root: bundledPath("web"), suppressWarning: true });
+  await app.register(fastifyStatic, {
+    root: bundledPath("web"),
+    suppressWarning: true,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(reply) {
+      reply.header(
+        "cache-control",
+        hashedFile.test(reply.request.url) ? "public, max-age=31536000, immutable" : "no-cache",
+      );
+    },
+  });
   app.setNotFoundHandler((request, reply) => {
-    const isPage = request.method === "GET" && !/^\/(api|media|_expo|assets)\/|^\/(index\.html)?$/.test(request.url);
-    if (!isPage) {
+    const [pathname = ""] = request.url.split("?");
+    if (!["GET", "HEAD"].includes(request.method) || notAPage.test(pathname)) {
       throw notFound("address");
     }
     return reply.sendFile("index.html");

@@ -1,25 +1,24 @@
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import nodemailer from "nodemailer";
+import { second } from "./clock";
 import { newId } from "./ids";
-import type { Settings } from "./settings";
+import { isLoopback, type Settings } from "./settings";
 
 /** Plain text only, so that nothing a user wrote can become markup. */
 export type Mail = { recipient: string; subject: string; body: string };
 export type Mailer = (mail: Mail) => Promise<void>;
 
+type Message = Parameters<ReturnType<typeof nodemailer.createTransport>["sendMail"]>[0];
+
 export function createMailer(settings: Settings): Mailer {
-  const from = { name: "Larder", address: `larder@${new URL(settings.PUBLIC_URL).hostname}` };
-  function message({
-    recipient,
-    subject,
-    body,
-  }: Mail): Parameters<ReturnType<typeof nodemailer.createTransport>["sendMail"]>[0] {
+  const from = { name: "Larder", address: settings.MAIL_FROM ?? `larder@${new URL(settings.PUBLIC_URL).hostname}` };
+  function message({ recipient, subject, body }: Mail): Message {
     return { from, to: { name: "", address: recipient }, subject, text: body };
   }
 
   if (settings.SMTP_URL) {
-    const smtp = nodemailer.createTransport(settings.SMTP_URL);
+    const smtp = nodemailer.createTransport(withSmtpDefaults(settings.SMTP_URL));
     return async (mail) => void (await smtp.sendMail(message(mail)));
   }
 
@@ -30,6 +29,23 @@ export function createMailer(settings: Settings): Mailer {
     await mkdir(folder, { recursive: true });
     await writeFile(`${file}.part`, (await composer.sendMail(message(mail))).message);
     await rename(`${file}.part`, `${file}.eml`);
-    console.log(`\nMail to ${mail.recipient}: ${mail.subject}\n${mail.body}\n`);
+    // Control characters in a company's name must not steer the terminal.
+    console.log(`\nMail to ${mail.recipient}: ${mail.subject}\n${mail.body}\n`.replace(/[^\P{Cc}\n]/gu, ""));
   };
+}
+
+/** Nodemailer would wait minutes for a silent server, and send in the clear to one that offers no TLS. */
+export function withSmtpDefaults(address: string): string {
+  const url = new URL(address);
+  const defaults = {
+    dnsTimeout: 5 * second,
+    connectionTimeout: 5 * second,
+    greetingTimeout: 8 * second,
+    socketTimeout: 15 * second,
+    requireTLS: !isLoopback(url.hostname),
+  };
+  for (const [name, value] of Object.entries(defaults)) {
+    url.searchParams.set(name, url.searchParams.get(name) ?? String(value));
+  }
+  return url.href;
 }

@@ -5,6 +5,8 @@ import { newId } from "./ids";
 import type { Mail } from "./mailer";
 import type { Work } from "./work";
 
+type SmtpError = { code?: string; command?: string; response?: string; responseCode?: number };
+
 /** Stores mail as part of the work's transaction. It is sent after the commit, and waits out an SMTP outage. */
 export async function queueMail(work: Work, mails: Mail[]): Promise<void> {
   if (mails.length > 0) {
@@ -33,8 +35,9 @@ export async function sendNextMail({ db, now, sendMail, log }: Work): Promise<bo
   try {
     await sendMail(mail);
   } catch (error) {
-    const { code, command, responseCode = 0 } = error as { code?: string; command?: string; responseCode?: number };
-    const noSuchRecipient = command === "RCPT TO" && responseCode >= 550;
+    const { code, command, response = "", responseCode = 0 } = error as SmtpError;
+    // A refusal to relay is the operator's to mend, and must lose no mail.
+    const noSuchRecipient = command === "RCPT TO" && responseCode >= 550 && !/\b5\.7\.\d|relay/i.test(response);
     log.warn({ code, responseCode }, noSuchRecipient ? "A mail's recipient was refused" : "A mail is waiting for SMTP");
     if (!noSuchRecipient) {
       const dueAt = shift(now, Math.min(2 ** mail.attempts * second, 5 * minute));

@@ -1,0 +1,29 @@
+import compress from "@fastify/compress";
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { minute } from "../platform/clock";
+import type { Settings } from "../platform/settings";
+import { answerError } from "./error-answers";
+import { addSecurityHeaders } from "./security-headers";
+
+/** Fastify with what every route shares: client addresses, headers, compression, errors and the request log. */
+export async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    // Long enough for the largest video on a poor line.
+    requestTimeout: 20 * minute,
+    // Requests that arrive on an open connection during shutdown are still answered.
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(answerError);
+  addSecurityHeaders(app, settings);
+  // Requests are never unpacked, so a small one cannot grow past the body limit.
+  await app.register(compress, { encodings: ["gzip"], zlibOptions: { level: 3 }, globalDecompression: false });
+  app.addHook("onResponse", (request, reply, done) => {
+    request.log.info({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "Answered");
+    done();
+  });
+  return app;
+}

@@ -1,0 +1,42 @@
+import { api } from "@larder/contract";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { editProduct, moveOrder, openMarket, placeOrder } from "../../server/test/trade";
+import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
+
+// The platform's calendar is native; this stands where it would, and takes its events.
+jest.mock("@react-native-community/datetimepicker", () => jest.requireActual("react-native").View);
+
+test("a chef signs in, orders for a day from the calendar, and sees the supplier accept", async () => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  await openApp(null, `/products/${product.id}`);
+  await signInByCode(buyer.email);
+  await press("Add Burrata to cart");
+  await fill("Quantity of Burrata", "4");
+  await press("Cart, 1 item");
+  await press(/^Delivery date/);
+  fireEvent(await screen.findByTestId("calendar"), "valueChange", {}, new Date(2099, 2, 6, 23, 59));
+  await fill("Note for the supplier", "Ring twice");
+  await press("Place order");
+  await screen.findByRole("button", { name: "Cancel order" });
+
+  const orders = await supplier.all(api.listOrders);
+  expect(orders).toMatchObject([{ totalCents: 5000, requestedDate: "2099-03-06", note: "Ring twice" }]);
+  await moveOrder(supplier, orders[0], "accepted");
+  await screen.findAllByText("Accepted");
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Cancel order" })).toBeNull());
+});
+
+test("a reordered cart survives a restart, and a new price must be confirmed", async () => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const earlier = await placeOrder(buyer, [[product, 4]]);
+  await openApp(buyer, "/reorder");
+  await press(`Reorder ${earlier.number}`);
+  await screen.findByTestId("cart-total");
+  await editProduct(supplier, product, { priceCents: 1300 });
+
+  restartApp("/cart");
+  await press("Place order");
+  await press("Confirm €52.00");
+  expect(await screen.findByTestId("order-total")).toHaveTextContent("€52.00");
+  expect(await buyer.all(api.listOrders)).toHaveLength(2);
+});

@@ -1,0 +1,51 @@
+import { api } from "@larder/contract";
+
+/** A delivery date that no test's clock reaches. */
+export const farDay = "2099-03-06";
+
+export function listProduct(supplier, fields = {}) {
+  const body = { name: "Burrata", category: "Cheese", unit: "kg", packSize: 1, priceCents: 1250, ...fields };
+  return supplier.call(api.createProduct, { body });
+}
+
+export function editProduct(supplier, product, body) {
+  return supplier.call(api.updateProduct, { params: { id: product.id }, body });
+}
+
+/** An order for `[product, quantity]` pairs of one supplier, at the prices that the products carry. */
+export function orderBody(pairs, more = {}) {
+  return {
+    supplierId: pairs[0][0].supplierId,
+    requestedDate: farDay,
+    note: "",
+    lines: pairs.map(([product, quantity]) => ({ productId: product.id, quantity, unitPriceCents: product.priceCents })),
+    ...more,
+  };
+}
+
+export function placeOrder(buyer, pairs, more = {}) {
+  return buyer.call(api.placeOrder, { body: orderBody(pairs, more) });
+}
+
+export function attemptMove(member, order, status, reason = status === "rejected" ? "The van is broken." : undefined) {
+  return member.attempt(api.changeOrderStatus, { params: { id: order.id }, body: { status, reason } });
+}
+
+/** Makes each move in turn, and gives the order after the last. */
+export async function moveOrder(member, order, ...statuses) {
+  let moved = order;
+  for (const status of statuses) {
+    const answer = await attemptMove(member, order, status);
+    if (answer.status !== 200) {
+      throw new Error(`The order was not ${status}: ${answer.body.message}`);
+    }
+    moved = answer.body;
+  }
+  return moved;
+}
+
+/** A supplier with one product at €12.50, and a customer. */
+export async function openMarket(cast) {
+  const [supplier, buyer] = await Promise.all([cast.supplier(), cast.customer()]);
+  return { supplier, buyer, product: await listProduct(supplier) };
+}

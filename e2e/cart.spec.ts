@@ -1,0 +1,175 @@
+import { api } from "@larder/contract";
+import { editProduct, listProduct, openMarket, placeOrder } from "../apps/server/test/trade";
+import { loseNextAnswer, openFilledCart } from "./support/carts";
+import { button, expect, expectAccessible, field, shoot, test, text } from "./support/fixtures";
+
+test("check 3: viewer limit", async ({ cast, open }) => {
+  const { buyer: owner, product } = await openMarket(cast);
+  const member = await cast.colleague(owner, "buyer");
+  const order = await placeOrder(owner, [[product, 1]]);
+  const page = await openFilledCart(open, member, [[product, 4]]);
+  await expect(button(page, "Place order")).toBeVisible();
+
+  await owner.call(api.changeRole, { params: { id: member.membershipId }, body: { role: "viewer" } });
+  await expect(text(page, /Your role cannot place orders/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId("cart-total")).toHaveText("€50.00");
+  await expect(button(page, "Place order")).toHaveCount(0);
+  await shoot(page, "cart-viewer");
+
+  await page.goto(`/orders/${order.id}`);
+  await expect(page.getByTestId("order-total")).toHaveText("€12.50");
+  await expect(button(page, /Cancel order|Reorder/)).toHaveCount(0);
+});
+
+test("check 11: offline cart", async ({ cast, open }) => {
+  const { buyer, product } = await openMarket(cast);
+  const page = await openFilledCart(open, buyer, [[product, 4]], { offlineReady: true });
+  await field(page, "Note for the supplier").fill("Cellar door");
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await expect(text(page, /^Offline/)).toBeVisible();
+  await expect(field(page, "Quantity of Burrata")).toHaveValue("4");
+  await expect(field(page, "Note for the supplier")).toHaveValue("Cellar door");
+  await expect(button(page, "Place order")).toBeDisabled();
+  await expect(text(page, /You are offline/)).toBeVisible();
+  await expectAccessible(page);
+  await shoot(page, "cart-offline");
+
+  await page.context().setOffline(false);
+  await expect(button(page, "Place order")).toBeEnabled();
+  expect(await buyer.all(api.listOrders)).toEqual([]);
+});
+
+test("a new price and an unlisted product must be seen and confirmed", async ({ cast, open }) => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const ricotta = await listProduct(supplier, { name: "Ricotta" });
+  const page = await openFilledCart(open, buyer, [[product, 4], [ricotta, 1]]);
+  await editProduct(supplier, product, { priceCents: 1300 });
+  await editProduct(supplier, ricotta, { active: false });
+  await button(page, "Place order").click();
+
+  await expect(page.getByRole("dialog")).toContainText(/4 × Burrata.*Was €12\.50, now €13\.00.*Ricotta.*No longer available/);
+  await expectAccessible(page);
+  await shoot(page, "cart-changed");
+  expect(await buyer.all(api.listOrders)).toEqual([]);
+  await button(page, "Confirm €52.00").click();
+  await expect(page.getByTestId("order-total")).toHaveText("€52.00");
+  await expect(page.getByTestId("order-line")).toHaveCount(1);
+});
+
+test("a smaller pack at the same price is asked about, and declining orders nothing", async ({ cast, open }) => {
+  const { supplier, buyer } = await openMarket(cast);
+  const flour = await listProduct(supplier, { name: "Flour", packSize: 5 });
+  const page = await openFilledCart(open, buyer, [[flour, 2]]);
+  await editProduct(supplier, flour, { packSize: 3 });
+  await button(page, "Place order").click();
+  await button(page, "Back to cart").click();
+  await expect(page.getByTestId("cart-line")).toContainText("Was €12.50 for 5 kg, now €12.50 for 3 kg");
+  expect(await buyer.all(api.listOrders)).toEqual([]);
+});
+
+test("a lost answer and a restart make one order and one notification", async ({ cast, open }) => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const page = await openFilledCart(open, buyer, [[product, 4]]);
+  await loseNextAnswer(page, "/orders");
+  await button(page, "Place order").click();
+  await expect(text(page, "This order is not confirmed")).toBeVisible();
+  await shoot(page, "cart-unanswered");
+  await editProduct(supplier, product, { priceCents: 1300 });
+
+  await page.reload();
+  await expect(text(page, "This order is not confirmed")).toBeVisible();
+  await button(page, "Place order").click();
+  await expect(page.getByTestId("order-total")).toHaveText("€50.00");
+  await expect(text(page, "Your earlier try went through")).toHaveCount(0);
+  expect(await supplier.all(api.listOrders)).toHaveLength(1);
+  expect(await supplier.all(api.listNotifications)).toHaveLength(1);
+});
+
+test("after a lost answer, an edited cart shows the order that exists and keeps only what was added", async ({ cast, open }) => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const page = await openFilledCart(open, buyer, [[product, 4]]);
+  await loseNextAnswer(page, "/orders");
+  await button(page, "Place order").click();
+  await expect(text(page, "This order is not confirmed")).toBeVisible();
+  await field(page, "Quantity of Burrata").fill("6");
+  await button(page, "Retry order").click();
+
+  await expect(text(page, "Your earlier try went through")).toBeVisible();
+  await expect(page.getByTestId("order-total")).toHaveText("€50.00");
+  await button(page, "Cart, 1 item").click();
+  await expect(field(page, "Quantity of Burrata")).toHaveValue("2");
+  await button(page, "Place order").click();
+  await expect.poll(async () => (await supplier.all(api.listOrders)).map((order) => order.totalCents)).toEqual([2500, 5000]);
+});
+
+test("a wrong quantity gets an inline error and stops the order, and totals are exact", async ({ cast, open }) => {
+  const { supplier, buyer } = await openMarket(cast);
+  const name = "White Alba truffle, first choice, hand-picked in the Langhe hills and brushed";
+  const truffle = await listProduct(supplier, { name, priceCents: 250_000 });
+  const cans = await listProduct(supplier, { name: "Cola", unit: "can", packSize: 24, priceCents: 1000 });
+  const page = await openFilledCart(open, buyer, [[truffle, 9999], [cans, 3]]);
+  await expect(page.getByTestId("cart-line")).toHaveText([/€24,997,500\.00/, /24 cans.*€30\.00/]);
+
+  for (const typed of ["0", "1.5", "10000"]) {
+    await field(page, "Quantity of Cola").fill(typed);
+    await expect(text(page, "Enter a whole number from 1 to 9,999.")).toBeVisible();
+    await expect(button(page, "Place order")).toBeDisabled();
+  }
+  await shoot(page, "cart-mistyped");
+  await field(page, "Quantity of Cola").fill("3");
+  await button(page, "Place order").click();
+  await expect(page.getByTestId("order-total")).toHaveText("€24,997,530.00");
+  await shoot(page, "order-long");
+});
+
+test("each supplier has its own cart, and its terms are shown but not enforced", async ({ cast, open }) => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const terms = { deliveryDays: [2, 5], cutoffTime: "16:00", minimumOrderCents: 15_000, deliveryArea: "Milan and Monza" };
+  await supplier.call(api.updateCompany, { params: { id: supplier.companyId }, body: terms });
+  const baker = await cast.supplier("Panificio Fratelli Longoni di Sesto San Giovanni");
+  const bread = await listProduct(baker, { name: "Sourdough", category: "Bakery" });
+  const page = await openFilledCart(open, buyer, [[bread, 1], [product, 4]]);
+
+  await expect(text(page, /€100\.00 below the €150\.00 minimum/)).toBeVisible();
+  await expect(text(page, /Tue, Fri · Order by 16:00/)).toBeVisible();
+  await expectAccessible(page);
+  await shoot(page, "cart");
+  await field(page, "Delivery date").fill("2099-03-08");
+  await expect(text(page, /Sun 8 Mar 2099 is not one of/)).toBeVisible();
+  await field(page, "Note for the supplier").scrollIntoViewIfNeeded();
+  await shoot(page, "cart-delivery");
+  await button(page, "Place order").click();
+  await expect(page.getByTestId("order-total")).toHaveText("€50.00");
+
+  await button(page, "Cart, 1 item").click();
+  await expect(page.getByTestId("cart-line")).toHaveText([/Sourdough/]);
+  await button(page, "Empty this cart").click();
+  await button(page, "Empty cart").click();
+  await expect(text(page, "Your cart is empty")).toBeVisible();
+  await shoot(page, "cart-empty");
+  await button(page, "Back").click();
+  await button(page, "Back").click();
+  await expect(button(page, "Add Sourdough to cart")).toBeVisible();
+  await button(page, "Add Burrata to cart").click();
+  await expectAccessible(page);
+  await shoot(page, "favorites");
+});
+
+for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
+  test(`in ${timezoneId}, today can be ordered for and yesterday cannot`, async ({ cast, open }) => {
+    const { buyer, product } = await openMarket(cast);
+    const page = await openFilledCart(open, buyer, [[product, 1]], { timezoneId });
+    const localDay = (at: number) => new Date(at).toLocaleDateString("sv", { timeZone: timezoneId });
+    await field(page, "Delivery date").fill(localDay(Date.now() - 86_400_000));
+    await expect(text(page, /This day has passed/)).toBeVisible();
+    await expect(button(page, "Place order")).toBeDisabled();
+
+    await button(page, "Today").click();
+    await button(page, "Place order").click();
+    await expect(page.getByTestId("order-total")).toBeVisible();
+    expect(await buyer.all(api.listOrders)).toMatchObject([{ requestedDate: localDay(Date.now()) }]);
+  });
+}

@@ -1,0 +1,62 @@
+import { api } from "@larder/contract";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { useCameraPermissions } from "expo-camera";
+import { listProduct } from "../../server/test/trade";
+import { cast, fill, openApp, press } from "./app";
+
+jest.mock("expo-camera", () => ({
+  CameraView: jest.requireActual("react-native").View,
+  useCameraPermissions: jest.fn(),
+}));
+
+function setCamera(status: "granted" | "denied") {
+  const permission = { status, granted: status === "granted" };
+  const read = async () => permission;
+  jest.mocked(useCameraPermissions).mockReturnValue([permission, read, read]);
+}
+
+async function scan(data: string) {
+  await press("Scan a barcode");
+  fireEvent(await screen.findByTestId("camera"), "barcodeScanned", { data });
+}
+
+beforeEach(() => setCamera("granted"));
+
+test("scanning an unknown code starts a product with it", async () => {
+  await openApp(await cast.supplier(), "/products");
+  await scan("8001234567897");
+  await screen.findByText("New product");
+  expect(screen.getByLabelText("Barcode")).toHaveDisplayValue("8001234567897");
+});
+
+test.each(["/products", "/products/new"])("on %s, scanning a known code opens its product", async (start) => {
+  const supplier = await cast.supplier();
+  const { id } = await listProduct(supplier, { barcode: "8001234567897", active: false });
+  const app = await openApp(supplier, start);
+  await scan("8001234567897");
+  await screen.findByDisplayValue("Burrata");
+  expect(app.getPathname()).toBe(`/products/${id}/edit`);
+});
+
+test("a known code does not throw away what was typed", async () => {
+  const supplier = await cast.supplier();
+  await listProduct(supplier, { barcode: "8001234567897" });
+  await openApp(supplier, "/products/new");
+  await fill("Name", "Ricotta");
+  await scan("8001234567897");
+  await screen.findByText("Burrata already has this barcode");
+  await press("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ricotta");
+});
+
+test("with the camera denied, scanning hides and a typed code is saved", async () => {
+  setCamera("denied");
+  const supplier = await cast.supplier();
+  const { id } = await listProduct(supplier);
+  await openApp(supplier, `/products/${id}/edit`);
+  await fill("Barcode", "0012345678905");
+  expect(screen.queryByRole("button", { name: "Scan a barcode" })).toBeNull();
+  await press("Save product");
+  await screen.findByText("Product saved");
+  expect(await supplier.all(api.listProducts)).toMatchObject([{ barcode: "0012345678905" }]);
+});

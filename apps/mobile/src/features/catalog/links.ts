@@ -1,4 +1,4 @@
-import type { CompanyBrief } from "@larder/contract";
+import { sharePath, type CompanyBrief } from "@larder/contract";
 import { router } from "expo-router";
 import { Keyboard } from "react-native";
 import { shareLink } from "@/src/lib/share-link";
@@ -14,5 +14,5 @@ export function openSupplier(id: string): void {
 }
 
 export function shareSupplier({ id, name }: CompanyBrief): void {
-  void shareLink(`${name} on Larder`, `/suppliers/${id}`);
+  void shareLink(`${name} on Larder`, sharePath("supplier", id));
 }

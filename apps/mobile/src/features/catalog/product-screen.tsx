@@ -10,7 +10,9 @@ import { Page } from "@/components/ui/page";
 import { Empty, QueryPlaceholder } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { CartButton } from "@/src/features/cart";
+import { ProductPosts } from "@/src/features/feed";
 import { useActing } from "@/src/features/session";
+import { AskSupplier } from "@/src/features/threads";
 import { invalidateWhere } from "@/src/lib/query-client";
 import { request } from "@/src/lib/request";
 import { isRetryable } from "@/src/lib/request-error";
@@ -101,6 +103,8 @@ export function ProductScreen({ id }: { id: string }): ReactElement {
       ) : null}
       {orderable ? similar : null}
       <RelatedShelf title="Often ordered with" products={related?.oftenOrderedWith} />
+      <AskSupplier product={product} />
+      <ProductPosts productId={id} />
     </Page>
   );
 }

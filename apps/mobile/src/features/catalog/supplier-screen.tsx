@@ -13,6 +13,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Empty, QueryPlaceholder } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { CartButton } from "@/src/features/cart";
+import { SupplierPosts } from "@/src/features/feed";
 import { useActing } from "@/src/features/session";
 import { invalidate } from "@/src/lib/query-client";
 import { isRetryable } from "@/src/lib/request-error";
@@ -33,7 +34,7 @@ import { useSearchInput } from "./use-search-input";
 
 type PartProps = { supplier: Supplier; header: ReactNode };
 
-const tabs = ["Products", "About"] as const;
+const tabs = ["Products", "Posts", "About"] as const;
 
 export function SupplierScreen({ id }: { id: string }): ReactElement {
   const shopping = useActing().can("customer");
@@ -74,6 +75,7 @@ export function SupplierScreen({ id }: { id: string }): ReactElement {
     <>
       <TopBarSlot>{shopping ? <CartButton /> : null}</TopBarSlot>
       {tab === "Products" ? <SupplierProducts supplier={supplier} header={header} /> : null}
+      {tab === "Posts" ? <SupplierPosts supplierId={id} header={header} /> : null}
       {tab === "About" ? <SupplierAbout supplier={supplier} header={header} /> : null}
     </>
   );

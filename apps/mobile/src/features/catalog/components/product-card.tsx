@@ -12,7 +12,6 @@ import { colors, pressedLooks, radii, sizes, space } from "@/src/lib/theme";
 import type { CatalogOptions } from "../catalog-store";
 import { FavoriteButton } from "../favorite-button";
 import { openProduct } from "../links";
-import { spokenProduct } from "../wording";
 import { MatchedText } from "./matched-text";
 
 type Props = { product: Product; words?: readonly string[] };
@@ -32,7 +31,7 @@ export function ProductCard({ product, words, lead }: CardProps): ReactElement {
         <Opener product={product}>
           <ProductPicture product={product} side={72} style={!product.inStock && styles.faded} />
           <View style={styles.words}>
-            <MatchedText text={product.name} words={words} variant="leadBold" numberOfLines={3} />
+            <MatchedText testID="product-name" text={product.name} words={words} variant="leadBold" numberOfLines={3} />
             <MatchedText text={product.supplier.name} words={words} variant="small" tone="second" numberOfLines={1} />
             <Standing product={product} />
           </View>
@@ -57,7 +56,7 @@ function ProductLine({ product, words }: Props): ReactElement {
     <Card testID="product" padding={12} style={styles.line}>
       <Opener product={product}>
         <View style={styles.words}>
-          <MatchedText text={product.name} words={words} variant="bold" numberOfLines={2} />
+          <MatchedText testID="product-name" text={product.name} words={words} variant="bold" numberOfLines={2} />
           <Text variant="small" tone="second" numberOfLines={1}>
             {`${packLabel(product)} · ${product.supplier.name}`}
           </Text>
@@ -73,7 +72,6 @@ function Opener({ product, children }: { product: Product; children: ReactNode }
   return (
     <Pressable
       role="link"
-      aria-label={spokenProduct(product)}
       onPress={() => openProduct(product.id)}
       style={({ pressed }) => [styles.opener, pressed && pressedLooks.row]}
     >

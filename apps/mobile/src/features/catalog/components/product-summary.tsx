@@ -6,12 +6,12 @@ import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { PriceLine, StockBadge } from "@/src/features/product-parts";
+import { MediaCarousel } from "@/src/features/media";
+import { CategoryTile, PriceLine, StockBadge } from "@/src/features/product-parts";
 import { formatWeekday } from "@/src/lib/dates";
 import { space } from "@/src/lib/theme";
 import { openSupplier } from "../links";
 import { FactGrid } from "./fact-grid";
-import { Gallery } from "./gallery";
 
 /** The lead card of Product Detail: pictures, name, price, supplier and facts. */
 export function ProductSummary({ product }: { product: Product }): ReactElement {
@@ -56,7 +56,17 @@ export function ProductSummary({ product }: { product: Product }): ReactElement 
   );
 }
 
+function Gallery({ product: { imageUrls, category } }: { product: Product }): ReactElement {
+  if (imageUrls.length === 0) {
+    return <CategoryTile category={category} side={144} style={styles.drawing} />;
+  }
+  // A product's pictures have no stored size, so all are framed 3:2.
+  const media = imageUrls.map((url) => ({ url, kind: "image" as const, width: 3, height: 2, alt: "", stillUrl: null }));
+  return <MediaCarousel media={media} />;
+}
+
 const styles = StyleSheet.create({
+  drawing: { width: "100%", borderRadius: 0 },
   body: { gap: space.md, padding: space.lg },
   offer: {
     flexDirection: "row",

@@ -7,7 +7,6 @@ import { PriceLine, ProductPicture } from "@/src/features/product-parts";
 import { pressedLooks, space } from "@/src/lib/theme";
 import { FavoriteButton } from "../favorite-button";
 import { openProduct } from "../links";
-import { spokenProduct } from "../wording";
 import { Purchase } from "./product-card";
 
 type Props = {
@@ -27,13 +26,12 @@ export function ProductTile({ product, reason, corner }: Props): ReactElement {
     <Card testID="product" padding={0} style={styles.tile}>
       <Pressable
         role="link"
-        aria-label={reason ? `${spokenProduct(product)}. ${reason}` : spokenProduct(product)}
         onPress={() => openProduct(product.id)}
         style={({ pressed }) => [styles.opener, pressed && pressedLooks.tile]}
       >
         <ProductPicture product={product} side={PICTURE_HEIGHT} style={styles.picture} />
         <View style={styles.words}>
-          <Text variant="bold" numberOfLines={2}>
+          <Text testID="product-name" variant="bold" numberOfLines={2}>
             {product.name}
           </Text>
           <Text variant="small" tone="second" numberOfLines={1}>

@@ -17,7 +17,10 @@ if (wanted.length === 0 || wanted.includes("web")) {
 
 async function buildServer(outdir) {
   await build({
-    entryPoints: { larder: "apps/server/src/main.ts" },
+    entryPoints: {
+      larder: "apps/server/src/main.ts",
+      "workbook-worker": "apps/server/src/modules/price-lists/workbook-worker.js",
+    },
     outdir,
     bundle: true,
     splitting: true,

@@ -278,6 +278,16 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "price_lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"sheets" text NOT NULL,
+	"layout" jsonb NOT NULL,
+	"imported" jsonb,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favorites" (
 	"user_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -317,6 +327,27 @@ CREATE TABLE "products" (
 	"in_stock" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dismissals" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	CONSTRAINT "dismissals_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_views" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"product_id" uuid NOT NULL,
+	CONSTRAINT "product_views_user_id_day_product_id_pk" PRIMARY KEY("user_id","day","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sent_recommendations" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "sent_recommendations_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
 --> statement-breakpoint
 CREATE TABLE "search_categories" (
@@ -385,6 +416,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_placed_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_lists" ADD CONSTRAINT "price_lists_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_customer_company_id_companies_id_fk" FOREIGN KEY ("customer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -392,6 +424,9 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_supplier_id_companies_id_fk" FOREI
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_companies_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissals" ADD CONSTRAINT "dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_views" ADD CONSTRAINT "product_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_recommendations" ADD CONSTRAINT "sent_recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "companies_type_name_id_index" ON "companies" USING btree ("type","name","id");--> statement-breakpoint
 CREATE INDEX "invitations_company_id_created_at_id_index" ON "invitations" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
@@ -425,9 +460,15 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_awaiting_erasure" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null and "users"."email" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_due_at_id_index" ON "jobs" USING btree ("due_at","id");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_id_index" ON "outbox" USING btree ("due_at","id");--> statement-breakpoint
+CREATE INDEX "price_lists_created_at_index" ON "price_lists" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "favorites_product_id_index" ON "favorites" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "follows_supplier_id_created_at_customer_company_id_index" ON "follows" USING btree ("supplier_id","created_at","customer_company_id");--> statement-breakpoint
 CREATE INDEX "products_supplier_id_created_at_id_index" ON "products" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "products_created_at_id_index" ON "products" USING btree ("created_at","id") WHERE active and in_stock;--> statement-breakpoint
+CREATE INDEX "products_category_key_created_at_id_index" ON "products" USING btree ("category_key","created_at","id") WHERE active and in_stock;--> statement-breakpoint
+CREATE INDEX "products_supplier_id_category_key_created_at_id_index" ON "products" USING btree ("supplier_id","category_key","created_at","id") WHERE active and in_stock;--> statement-breakpoint
+CREATE INDEX "product_views_day_index" ON "product_views" USING btree ("day");--> statement-breakpoint
+CREATE UNIQUE INDEX "sent_recommendations_user_id_day_index" ON "sent_recommendations" USING btree ("user_id","day");--> statement-breakpoint
 CREATE INDEX "search_entries_terms" ON "search_entries" USING gin ("terms");--> statement-breakpoint
 CREATE INDEX "search_entries_sort_name_product_id_index" ON "search_entries" USING btree ("sort_name","product_id");--> statement-breakpoint
 CREATE INDEX "search_entries_price_cents_product_id_index" ON "search_entries" USING btree ("price_cents","product_id");--> statement-breakpoint

@@ -10,6 +10,7 @@ import { notificationRoutes } from "./notifications";
 import { orderRoutes } from "./orders";
 import { passkeyRoutes } from "./passkeys";
 import { postRoutes } from "./posts";
+import { priceListRoutes } from "./price-lists";
 import { productRoutes } from "./products";
 import { recommendationRoutes } from "./recommendations";
 import { supplierRoutes } from "./suppliers";
@@ -29,6 +30,7 @@ export const api = {
   ...orderRoutes,
   ...passkeyRoutes,
   ...postRoutes,
+  ...priceListRoutes,
   ...productRoutes,
   ...recommendationRoutes,
   ...supplierRoutes,

@@ -3,11 +3,13 @@ import type { FollowEvents } from "./follows";
 import type { Notification } from "./notifications";
 import type { OrderEvents } from "./orders";
 import type { PostEvents, PostRequests } from "./posts";
+import type { PriceListEvents } from "./price-lists";
 
 /** What the server sends over Socket.IO. A client connects with `auth: { token }`. */
 export type ServerEvents = FollowEvents &
   CommentEvents &
   PostEvents &
+  PriceListEvents &
   OrderEvents & {
     "notification:new": (notification: Notification) => void;
     /** Notifications were read on another device, reworded or withdrawn. */

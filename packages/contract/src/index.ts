@@ -17,6 +17,7 @@ export * from "./orders";
 export * from "./passkeys";
 export * from "./people";
 export * from "./posts";
+export * from "./price-lists";
 export * from "./products";
 export * from "./recommendations";
 export * from "./roles";

@@ -6,6 +6,8 @@ import { companiesModule } from "./companies";
 import { mediaModule } from "./media";
 import { notificationsModule } from "./notifications";
 import { ordersModule } from "./orders";
+import { priceListsModule } from "./price-lists";
+import { recommendationsModule } from "./recommendations";
 
 // One to a line, in the order of the imports.
 // prettier-ignore
@@ -17,4 +19,6 @@ export const modules: Module[] = [
   mediaModule,
   notificationsModule,
   ordersModule,
+  priceListsModule,
+  recommendationsModule,
 ];

@@ -6,5 +6,7 @@ export * from "./notifications";
 export * from "./orders";
 export * from "./people";
 export * from "./platform";
+export * from "./price-lists";
 export * from "./products";
+export * from "./recommendations";
 export * from "./search";

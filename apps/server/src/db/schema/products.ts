@@ -1,7 +1,10 @@
+import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { companies } from "./companies";
 import { users } from "./people";
+
+const onOffer = sql`active and in_stock`;
 
 export const products = pgTable(
   "products",
@@ -29,7 +32,13 @@ export const products = pgTable(
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index().on(table.supplierId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.supplierId, table.createdAt, table.id),
+    // The newest on offer, for recommendations.
+    index().on(table.createdAt, table.id).where(onOffer),
+    index().on(table.categoryKey, table.createdAt, table.id).where(onOffer),
+    index().on(table.supplierId, table.categoryKey, table.createdAt, table.id).where(onOffer),
+  ],
 );
 
 export const follows = pgTable(

@@ -1,0 +1,67 @@
+import type { PriceListPreview } from "@larder/contract";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { WriteError } from "@/components/ui/write-error";
+import { hasStatus } from "@/src/lib/request-error";
+import type { Importing } from "./use-import";
+import { counted } from "./wording";
+
+type Props = { preview: PriceListPreview; importing: Importing; rereading: boolean };
+
+/** Says exactly what confirming will do, and how it is going. */
+export function ImportButton({ preview: { plan, layout, problem }, importing, rereading }: Props): ReactElement {
+  if (rereading || !plan) {
+    const waiting = problem ? "Import" : "Answer above to continue";
+    return (
+      <Button
+        label={rereading ? "Reading file…" : waiting}
+        busy={rereading}
+        disabled={!rereading}
+        onPress={importing.start}
+      />
+    );
+  }
+  if (importing.isPending) {
+    return (
+      <>
+        <ProgressBar label="Importing" value={importing.progress} />
+        <Button label={`Importing… ${Math.round(importing.progress * 100)}%`} busy onPress={importing.start} />
+      </>
+    );
+  }
+  const { counts } = plan;
+  const unlisted = layout.unlistMissing ? counts.missing : 0;
+  const total = counts.new + counts.changed + unlisted;
+  const parts = Object.entries({
+    new: counts.new,
+    changed: counts.changed,
+    unlisted,
+    "refused and left out": counts.refused,
+  });
+  const summary = parts.flatMap(([what, count]) => (count > 0 ? [`${count.toLocaleString("en")} ${what}`] : []));
+  return (
+    <>
+      {hasStatus(importing.error, 0) ? (
+        <Notice
+          tone="red"
+          message="No answer came, so the list may or may not be in. Import again: nothing is added twice."
+        />
+      ) : (
+        <WriteError error={importing.error} />
+      )}
+      {summary.length > 0 ? (
+        <Text variant="small" tone="second" align="center">
+          {summary.join(" · ")}
+        </Text>
+      ) : null}
+      <Button
+        label={total > 0 ? `Import ${counted(total, "change")}` : "Nothing to change"}
+        disabled={total === 0}
+        onPress={importing.start}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  priceListFieldNames,
+  priceListFields,
+  type PriceListField,
+  type PriceListLayout,
+  type PriceListPreview,
+} from "@larder/contract";
+import { useState, type ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Choice } from "@/components/ui/choice";
+import { Text } from "@/components/ui/text";
+
+type Props = { preview: PriceListPreview; disabled: boolean; onChange: (layout: Partial<PriceListLayout>) => void };
+
+const NO_COLUMN = -1;
+
+const markOptions = [
+  { value: ".", label: "Point, as in 1,234.50" },
+  { value: ",", label: "Comma, as in 1.234,50" },
+] as const;
+
+/** How the file is read: a summary, which opens into the choices. What depends on a changed choice is proposed anew. */
+export function LayoutCard({ preview, disabled, onChange }: Props): ReactElement {
+  const { layout, sheetNames, topRows, fileColumns } = preview;
+  const { sheet, headerRow, columns, decimalMarks } = layout;
+  const [open, setOpen] = useState(preview.problem !== null || columns.price === undefined);
+  const columnOptions = [
+    { value: NO_COLUMN, label: "Not in the file" },
+    ...fileColumns.map(({ title, example }, value) => ({ value, label: title, detail: example })),
+  ];
+
+  function handleColumn(field: PriceListField, column: number): void {
+    const others = Object.entries(columns).filter(([name, taken]) => name !== field && taken !== column);
+    const next = Object.fromEntries(column === NO_COLUMN ? others : [...others, [field, column]]);
+    const holdsNumbers = field === "price" || field === "pack" || field === "unit";
+    onChange({ ...layout, columns: next, decimalMarks: holdsNumbers ? {} : decimalMarks });
+  }
+
+  const summary = priceListFields.flatMap((field) => {
+    const [name, title] = [priceListFieldNames[field], fileColumns[columns[field] ?? NO_COLUMN]?.title];
+    return title ? [title.toLowerCase() === name.toLowerCase() ? name : `${name} from “${title}”`] : [];
+  });
+
+  return (
+    <Card title="Columns" gap={12}>
+      {sheetNames.length > 1 ? (
+        <Choice
+          label="Sheet"
+          help={`This file has ${sheetNames.length} sheets. One is imported at a time.`}
+          options={sheetNames.map((label, value) => ({ value, label }))}
+          value={sheet}
+          disabled={disabled}
+          onChange={(next) => onChange({ sheet: next })}
+        />
+      ) : null}
+      {open ? (
+        <>
+          <Choice
+            label="Header row"
+            options={[
+              { value: 0, label: "No header" },
+              ...topRows.map(({ row, text }) => ({ value: row, label: `Row ${row}`, detail: text })),
+            ]}
+            value={headerRow}
+            disabled={disabled}
+            onChange={(next) => onChange({ sheet, headerRow: next })}
+          />
+          {priceListFields.map((field) => (
+            <Choice
+              key={field}
+              label={priceListFieldNames[field]}
+              options={columnOptions}
+              value={columns[field] ?? NO_COLUMN}
+              disabled={disabled}
+              onChange={(column) => handleColumn(field, column)}
+            />
+          ))}
+          {(["price", "pack"] as const)
+            .filter((column) => decimalMarks[column])
+            .map((column) => (
+              <Choice
+                key={column}
+                label={`Decimal mark in ${column}s`}
+                options={markOptions}
+                value={decimalMarks[column]}
+                disabled={disabled}
+                onChange={(mark) => onChange({ ...layout, decimalMarks: { ...decimalMarks, [column]: mark } })}
+              />
+            ))}
+        </>
+      ) : (
+        <Text tone="second">{`${headerRow ? `Header in row ${headerRow}` : "No header"}. ${summary.join(", ")}.`}</Text>
+      )}
+      <Button
+        label={open ? "Hide columns" : "Change columns"}
+        variant="wash"
+        size="sm"
+        onPress={() => setOpen(!open)}
+      />
+    </Card>
+  );
+}

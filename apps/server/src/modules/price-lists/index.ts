@@ -1,0 +1,9 @@
+import type { Module } from "../../platform/endpoint";
+import { confirmEndpoint } from "./confirm";
+import { previewEndpoints } from "./preview";
+import { forgetPriceLists } from "./stored";
+
+export const priceListsModule: Module = {
+  endpoints: [...previewEndpoints, confirmEndpoint],
+  chores: [forgetPriceLists],
+};

@@ -1,0 +1,81 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { and, eq, gt, isNull, notExists, sql } from "drizzle-orm";
+import { companies, memberships, sentRecommendations, users } from "../../db/schema";
+import type { Chore } from "../../platform/chores";
+import { day, shift } from "../../platform/clock";
+import type { Work } from "../../platform/work";
+import { notify } from "../notifications";
+import { present } from "./list";
+import { rankProducts } from "./rank";
+import { dayOf, longestList } from "./rules";
+import type { Shopper } from "./signals";
+
+export const sendDailyRecommendations: Chore = {
+  name: "send-daily-recommendations",
+  everyMs: day,
+  async run(work) {
+    const served = new Set<string>();
+    for (const shopper of await waitingShoppers(work)) {
+      if (!served.has(shopper.userId) && (await recommendOne(work, shopper))) {
+        served.add(shopper.userId);
+      }
+      await letOthersRun();
+    }
+  },
+};
+
+function waitingShoppers({ db, now }: Work): Promise<Shopper[]> {
+  const sentLately = db
+    .select()
+    .from(sentRecommendations)
+    .where(and(eq(sentRecommendations.userId, users.id), gt(sentRecommendations.sentAt, shift(now, -day))));
+  return db
+    .select({ userId: memberships.userId, companyId: memberships.companyId })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(companies, eq(companies.id, memberships.companyId))
+    .where(
+      and(
+        eq(memberships.status, "active"),
+        eq(companies.type, "customer"),
+        isNull(users.deletionRequestedAt),
+        sql`'recommendation' <> all(${users.silencedCategories})`,
+        notExists(sentLately),
+      ),
+    )
+    .orderBy(memberships.joinedAt);
+}
+
+/** Sends the best product that the user has not been told of, and says whether there was one. */
+async function recommendOne(outer: Work, shopper: Shopper): Promise<boolean> {
+  const { userId, companyId } = shopper;
+  const sent = await outer.db.select().from(sentRecommendations).where(eq(sentRecommendations.userId, userId));
+  const sentIds = new Set(sent.map((row) => row.productId));
+  const ranked = await rankProducts(outer, shopper, Math.min(sent.length + 1, longestList));
+  // What is merely popular or new says nothing about this user, and is not worth a notification.
+  const best = ranked.find(
+    ({ id, ground }) => !sentIds.has(id) && (ground.kind === "scored" || ground.kind === "followed"),
+  );
+  const [recommendation] = best ? await present(outer, { ...shopper, companyType: "customer" }, [best]) : [];
+  if (!recommendation) {
+    return false;
+  }
+  const { product, reason } = recommendation;
+  await outer.transact(async (work) => {
+    const claimed = await work.db
+      .insert(sentRecommendations)
+      .values({ userId, productId: product.id, day: dayOf(outer.now), sentAt: outer.now })
+      .onConflictDoNothing()
+      .returning();
+    if (claimed.length > 0) {
+      await notify(work, and(eq(memberships.userId, userId), eq(memberships.companyId, companyId)), {
+        category: "recommendation",
+        title: `Recommended for you: ${product.name}`,
+        body: reason,
+        targetType: "product",
+        targetId: product.id,
+      });
+    }
+  });
+  return true;
+}

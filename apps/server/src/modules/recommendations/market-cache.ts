@@ -1,0 +1,101 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { sql, type SQL } from "drizzle-orm";
+import { inBatches } from "../../db/bulk";
+import { anyOf, only, rows } from "../../db/queries";
+import { companies, products, purchases } from "../../db/schema";
+import { day, minute, shift } from "../../platform/clock";
+import type { Work } from "../../platform/work";
+import { buildMarket, type Basket, type Market, type ProductFacts } from "./market";
+
+const freshMs = 10 * minute;
+const memoryMs = 365 * day;
+const customersPerBatch = 40;
+/** The work on pairs grows with the square of a basket, and a company that buys everything says little. */
+const largestBasket = 1_500;
+/** Up to this many purchases, building takes so little that the market follows every order at once. */
+const smallMarket = 500;
+
+/** `stamp` is set for a small market. */
+type Built = { market: Market; at: string; stamp: string | null };
+type Cache = { built?: Built; building?: Promise<Built> };
+
+// Each server builds its own. Its settings object is what identifies it, where several share a process.
+const caches = new WeakMap<Work["settings"], Cache>();
+
+const stampOfPurchases = sql`(
+  select case when count(*) <= ${sql.raw(String(smallMarket))} then concat(count(*), '/', sum(order_count), '/', max(last_ordered_at)) end
+  from (select * from ${purchases} limit ${sql.raw(String(smallMarket + 1))}) sample)`;
+
+/** A value to select along with a request's signals, and to hand to `currentMarket`. */
+export function marketStamp(work: Work): SQL {
+  return caches.get(work.settings)?.built?.stamp ? stampOfPurchases : sql`null`;
+}
+
+/** Waits only where there is no market yet, or a small one. A large one is renewed behind the request. Not for a transaction. */
+export async function currentMarket(work: Work, stamp: string | null): Promise<Market> {
+  const built = caches.get(work.settings)?.built;
+  const aged = !built || shift(built.at, freshMs) <= work.now;
+  if (!built || (built.stamp && (aged || built.stamp !== stamp))) {
+    return renewMarket(work);
+  }
+  if (aged) {
+    renewMarket(work).catch((error: unknown) =>
+      work.log.warn({ err: error }, "Recommendations keep their older figures"),
+    );
+  }
+  return built.market;
+}
+
+/** Builds the market anew, or joins the build that is under way. */
+export async function renewMarket(work: Work): Promise<Market> {
+  const cache = caches.get(work.settings) ?? {};
+  caches.set(work.settings, cache);
+  cache.building ??= build(work)
+    .then((built) => (cache.built = built))
+    .finally(() => (cache.building = undefined));
+  return (await cache.building).market;
+}
+
+async function build(work: Work): Promise<Built> {
+  const { stamp } = only(await rows<Pick<Built, "stamp">>(work.db, sql`select ${stampOfPurchases} as stamp`));
+  const market = await buildMarket(work.now, readBaskets(work), (ids) => readProducts(work, ids));
+  return { market, at: work.now, stamp };
+}
+
+async function* readBaskets({ db, now }: Work): AsyncGenerator<Basket[]> {
+  const customers = await rows<{ id: string }>(
+    db,
+    sql`select id from ${companies} where type = 'customer' order by id`,
+  );
+  while (customers.length > 0) {
+    const ids = customers.splice(0, customersPerBatch).map(({ id }) => id);
+    yield await rows<Basket>(
+      db,
+      sql`select customer.id as "customerId", basket.*
+          from unnest(${sql.param(ids)}::uuid[]) customer(id), lateral (
+            select json_agg(product_id) as "productIds",
+              json_agg((date_part('epoch', first_ordered_at) * 1000)::bigint) as "firstAt",
+              json_agg((date_part('epoch', last_ordered_at) * 1000)::bigint) as "lastAt"
+            from (select * from ${purchases}
+                  where customer_id = customer.id and last_ordered_at >= ${shift(now, -memoryMs)}
+                  order by last_ordered_at desc limit ${sql.raw(String(largestBasket))}) latest
+            having count(*) > 0) basket`,
+    );
+    await letOthersRun();
+  }
+}
+
+async function readProducts({ db }: Work, ids: string[]): Promise<ProductFacts[]> {
+  const { id, name, supplierId, categoryKey, active, inStock } = products;
+  const facts: ProductFacts[] = [];
+  for (const some of inBatches(ids)) {
+    const batch = await db
+      .select({ id, name, supplierId, categoryKey, offered: sql<boolean>`${active} and ${inStock}` })
+      .from(products)
+      .where(anyOf(id, some))
+      .orderBy(id);
+    facts.push(...batch);
+    await letOthersRun();
+  }
+  return facts;
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import { api, type Product } from "@larder/contract";
+
+/** Shorthand for the acts that recommendations learn from. */
+export function shoppingOn(server) {
+  /** Adds products in the order given, so that the last is the newest. */
+  async function stock(supplier, category: string, names: string[], more = {}): Promise<Product[]> {
+    const products = [];
+    for (const name of names) {
+      products.push(
+        await supplier.call(api.createProduct, {
+          body: { name, category, unit: "kg", packSize: 1, priceCents: 1000, ...more },
+        }),
+      );
+    }
+    return products;
+  }
+
+  function order(customer, ...products: Product[]) {
+    const lines = products.map(({ id, priceCents }) => ({ productId: id, quantity: 5, unitPriceCents: priceCents }));
+    return customer.call(api.placeOrder, {
+      body: {
+        supplierId: products[0].supplierId,
+        requestedDate: new Date(Date.parse(server.now()) + 172_800_000).toISOString().slice(0, 10),
+        lines,
+      },
+    });
+  }
+
+  /** So many new companies each order these products together. */
+  async function othersOrder(companies: number, ...products: Product[]) {
+    for (let count = 0; count < companies; count += 1) {
+      await order(await server.customer(), ...products);
+    }
+  }
+
+  const row = async (who, limit = 100) => (await who.call(api.listRecommendations, { query: { limit } })).items;
+
+  return {
+    stock,
+    order,
+    othersOrder,
+    row,
+    names: async (who, limit?: number) => (await row(who, limit)).map(({ product }) => product.name),
+    /** A category that no other test on the server uses. */
+    category: (name: string) => `${name} ${randomUUID().slice(0, 6)}`,
+    numbered: (name: string, count: number) => Array.from({ length: count }, (_, at) => `${name} ${at + 1}`),
+    follow: (who, supplier) => who.call(api.followSupplier, { params: { supplierId: supplier.companyId } }),
+    favorite: (who, { id }: Product) => who.call(api.addFavorite, { params: { productId: id } }),
+    view: (who, { id }: Product) => who.call(api.recordView, { params: { id } }),
+  };
+}

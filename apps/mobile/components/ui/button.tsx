@@ -23,7 +23,6 @@ const looks = {
   wash: { fill: colors.blueWash, pressed: colors.blueWashPressed, border: colors.blueBorder, ink: "blue" },
   outline: { fill: colors.card, pressed: colors.recessed, border: colors.borderFirm, ink: "main" },
   plain: { fill: "transparent", pressed: colors.recessed, border: "transparent", ink: "blue" },
-  quiet: { fill: "transparent", pressed: colors.recessed, border: "transparent", ink: "second" },
   danger: { fill: colors.redWash, pressed: colors.redWashPressed, border: colors.redBorder, ink: "red" },
 } as const;
 

@@ -26,7 +26,7 @@ export function Card({
   style,
   testID,
 }: Props): ReactElement {
-  const box = [styles.card, { padding, gap }, padding === 0 && styles.clipped, style];
+  const box = [styles.card, paddings[padding], { gap }, padding === 0 && styles.clipped, style];
   const content = (
     <>
       {title ? (
@@ -56,6 +56,14 @@ export function Card({
     </Pressable>
   );
 }
+
+// On the web an inline padding would beat the `paddingVertical` of a style sheet passed as `style`.
+const paddings = StyleSheet.create({
+  0: { padding: 0 },
+  12: { padding: 12 },
+  16: { padding: 16 },
+  20: { padding: 20 },
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -9,12 +9,17 @@ import { applyFollow } from "./supplier-cache";
 /** About what the device can save of one list. */
 const USUAL_PAGES = 10;
 
-/** Keeps ordered and favorite products on the device, and the catalog in step with what colleagues do. */
+/** Keeps usual products and followed suppliers on the device, and the catalog in step with colleagues. */
 export function useCatalogUpkeep(): void {
   const { company, can } = useActing();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useApiPages(
     api.listUsualProducts,
     { query: { limit: limits.pageSize } },
+    { enabled: can("customer"), saved: "always", refetchOnWindowFocus: false },
+  );
+  useApiPages(
+    api.listSuppliers,
+    { query: { followed: true, limit: limits.pageSize } },
     { enabled: can("customer"), saved: "always", refetchOnWindowFocus: false },
   );
   const pages = data?.pages.length ?? 0;

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { TextButton } from "@/components/ui/text-button";
 import { colors, radii, space } from "@/src/lib/theme";
 import { useDismissal } from "../use-dismissal";
 import { ProductCard } from "./product-card";
@@ -31,11 +32,10 @@ export function RecommendationCard({ product, reason }: Recommendation): ReactEl
       <Text variant="smallBold" tone="blue" numberOfLines={3} style={styles.reason}>
         {reason}
       </Text>
-      <Button
+      <TextButton
         label="Not interested"
         spokenLabel={dismissLabel(product)}
-        variant="quiet"
-        size="sm"
+        tone="second"
         onPress={() => setDismissed(true)}
         style={styles.dismiss}
       />
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.line,
   },
   reason: { flex: 1, paddingVertical: space.sm },
-  dismiss: { paddingHorizontal: space.sm, marginRight: -space.sm },
+  dismiss: { alignSelf: "center", marginRight: -space.sm },
   dismissed: {
     alignItems: "center",
     justifyContent: "center",

@@ -22,11 +22,12 @@ type Props = {
 };
 
 const MATCHING_SUPPLIERS = 2;
+const shortSortLabels = { ...sortLabels, basePrice: "Unit price" };
 
 /** What stands between the chips and the products of a search. */
 export function ResultsHeader({ input, results, options, onBack, onSort }: Props): ReactElement {
   const count = countFound(results, input);
-  const sort = options.sort === "relevance" && !input.text ? "By name" : sortLabels[options.sort];
+  const sort = options.sort === "relevance" && !input.text ? "By name" : shortSortLabels[options.sort];
   return (
     <>
       {input.scanned ? null : <FilterChips options={options} />}

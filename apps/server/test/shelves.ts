@@ -2,7 +2,7 @@ import { api, type NewProduct } from "@larder/contract";
 import { saveProducts } from "../src/modules/catalog";
 import type { Client } from "./client";
 
-export const plainProduct = { name: "Brie", category: "Pantry", unit: "kg", packSize: 1, priceCents: 1_000 };
+export const plainProduct = { name: "Brie", category: "Goods", unit: "kg", packSize: 1, priceCents: 1_000 };
 
 /** Adds products to a supplier in bulk, and gives their ids. A string is a name. */
 export function shelve(server, supplier, products: (string | Partial<NewProduct>)[]) {

@@ -23,6 +23,7 @@ export function fold(text: string): string {
 const wordPattern = /\d+(?:[.,]\d+)?|\p{L}+(?:'\p{L}+)*/gu;
 const elision = /^(?:[dl]|qu|[dn]ell|d?all|sull)'(?=..)/;
 const longestWord = 40;
+const longestCode = 64;
 
 function plainWord(piece: string): string {
   const plain = /^\d/.test(piece) ? piece.replace(",", ".").replace(/\.00?$|(\.\d)0$/, "$1") : piece.replace(/'/g, "");
@@ -59,7 +60,7 @@ export function findableWords(text: string): string[] {
 
 /** A SKU or barcode as it is compared: "FR-BRI 01" and "frbri01" are one code. */
 export function foldCode(code: string): string {
-  return fold(code).replace(/[^\p{L}\d]/gu, "");
+  return (fold(code).match(/[\p{L}\d]/gu) ?? []).slice(0, longestCode).join("");
 }
 
 /** Numbers match whole: 12 is not 120. */

@@ -4,10 +4,9 @@ import { countCategories, findProducts } from "../search";
 import { loadProduct, loadProducts } from "./load-products";
 
 export const browsingEndpoints = [
-  endpoint(api.listProducts, async ({ db, actor, query }) => {
-    const page = await findProducts(db, actor, query);
-    return { ...page, items: await loadProducts(db, actor, page.items) };
-  }),
+  endpoint(api.listProducts, ({ db, actor, query }) =>
+    findProducts(db, actor, query, (ids) => loadProducts(db, actor, ids)),
+  ),
 
   endpoint(api.lookUpProducts, async ({ db, actor, body }) => ({ items: await loadProducts(db, actor, body.ids) }), {
     inTransaction: false,

@@ -4,7 +4,7 @@ import type { Db } from "../../db/engine";
 import { rows } from "../../db/queries";
 import { interpret } from "./interpret";
 import { entriesMatching, favoritesOf, orderedBy, passes, scopeOf, type Viewer } from "./scope";
-import { anyMatch } from "./tsquery";
+import { anyMatch, within } from "./tsquery";
 
 const standardNames = new Map(standardCategories.map((name) => [categoryKey(name), name]));
 
@@ -14,7 +14,9 @@ async function counting(db: Db, viewer: Viewer, filters: ProductFilters): Promis
   if (![q, scope.supplierId, supplierId, followed, ordered, inStock, favorites].some(Boolean)) {
     return sql`select key, name, listed as count from search_categories where listed > 0`;
   }
-  const source = q ? entriesMatching(anyMatch(await interpret(db, scope, filters), scope)) : sql`search_entries`;
+  const source = q
+    ? entriesMatching(within(scope, anyMatch(await interpret(db, scope, filters))))
+    : sql`search_entries`;
   // Within one supplier, a category is spelt that supplier's way.
   const name = scope.supplierId
     ? sql`mode() within group (order by category)`

@@ -1,0 +1,161 @@
+import { api, basePrice, categoryKey, fold, productMatcher, productSorts, type Product } from "@larder/contract";
+import { sql } from "drizzle-orm";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { rows } from "../src/db/queries";
+import { saveProducts } from "../src/modules/catalog";
+import { buy, shelve } from "./shelves";
+import { startTestServer } from "./test-server";
+
+const server = await startTestServer();
+const [chef, dairy, grocer] = [
+  await server.customer(),
+  await server.supplier("Dairy"),
+  await server.supplier("Grocer"),
+];
+
+const words = ["red", "smoked", "organic", "wild", "fine", "aged", "raw", "mild", "pepper", "peppers", "peppermint"];
+const product = fc.record({
+  name: fc.shuffledSubarray(words, { minLength: 1 }).map((some) => some.join(" ")),
+  description: fc.constantFrom("", "With pepper"),
+  category: fc.constantFrom("Herbs", "hérbs", "Tins"),
+  unit: fc.constantFrom("g", "l", "piece"),
+  packSize: fc.constantFrom(0.001, 3, 750),
+  priceCents: fc.constantFrom(1, 100, 999, 100_000_000),
+  active: fc.constantFrom(true, true, true, false),
+  inStock: fc.boolean(),
+});
+// Enough for a common word's matches to span several ranking sections.
+const ids = await shelve(server, dairy, fc.sample(product, { seed: 1, numRuns: 400 }));
+await shelve(server, grocer, fc.sample(product, { seed: 2, numRuns: 200 }));
+const market: Product[] = await chef.all(api.listProducts, { query: { limit: 100 } });
+const bought = market.filter((each) => each.supplierId === dairy.companyId && each.inStock).slice(0, 30);
+await buy(
+  chef,
+  bought.map(({ id }) => id),
+);
+
+const sortKeys = {
+  price: (each: Product) => each.priceCents,
+  basePrice: (each: Product) => basePrice(each)?.cents ?? Number.MAX_VALUE,
+  newest: (each: Product) => -Date.parse(each.createdAt),
+};
+
+test.each(productSorts)(
+  "by %s, pages hold just what the offline filter finds, once each and in order",
+  async (sort) => {
+    const query = fc.record({
+      q: fc.constantFrom(undefined, "pepper", "pepp", "red pepper", "dairy wild"),
+      category: fc.constantFrom(undefined, undefined, "HERBS"),
+      inStock: fc.boolean(),
+      limit: fc.integer({ min: 15, max: 100 }),
+    });
+    await fc.assert(
+      fc.asyncProperty(query, async ({ q, category, inStock, limit }) => {
+        const found = await chef.all(api.listProducts, { query: { q, category, inStock, limit, sort } });
+        const expected = market
+          .filter(productMatcher(q ?? ""))
+          .filter((each) => (!inStock || each.inStock) && (!category || categoryKey(each.category) === "herbs"));
+        expect(found.map(({ id }) => id).sort()).toEqual(expected.map(({ id }) => id).sort());
+        const keys = found.map(sortKeys[sort] ?? (() => 0));
+        expect(keys).toEqual(keys.toSorted((a, b) => a - b));
+        const { items } = await chef.call(api.listCategories, { query: { q, inStock } });
+        const counted = items.filter(({ key }) => !category || key === "herbs");
+        expect(counted.reduce((sum, { count }) => sum + count, 0)).toBe(expected.length);
+      }),
+      { seed: 3, numRuns: 10, examples: [[{ q: "pepper", category: undefined, inStock: false, limit: 23 }]] },
+    );
+  },
+);
+
+test("the order does not depend on the page size, and browsing is by name", async () => {
+  const paged = async (limit) =>
+    (await chef.all(api.listProducts, { query: { q: "pepper", limit } })).map(({ id }) => id);
+  expect(await paged(17)).toEqual(await paged(100));
+  const names = market.map(({ name }) => fold(name).slice(0, 60));
+  expect(names).toEqual(names.toSorted());
+});
+
+test("a search takes the same statements for any page size", async () => {
+  const count = (limit) => server.countStatements(() => chef.call(api.listProducts, { query: { q: "pepper", limit } }));
+  expect(await count(100)).toBe(await count(1));
+});
+
+describe("bad input", () => {
+  const hostile = [
+    " ",
+    "...",
+    "🧀🔥",
+    "'; drop table products; --",
+    "a & !b | (c:*",
+    "\\",
+    "%_",
+    "''",
+    "<->",
+    "ﷺ".repeat(200),
+  ];
+
+  test("any text gets an ordinary answer", async () => {
+    const text = fc.oneof(fc.string({ unit: "grapheme" }), fc.string(), fc.string({ unit: "binary", maxLength: 30 }));
+    await fc.assert(
+      fc.asyncProperty(text, async (q) => {
+        fc.pre(!q.includes("\0"));
+        for (const route of [api.listProducts, api.listCategories, api.listSuppliers]) {
+          await chef.call(route, { query: { q } });
+        }
+        await chef.call(api.listProducts, { query: { barcode: q.slice(0, 1).toWellFormed(), category: q } });
+      }),
+      { seed: 4, numRuns: 40, examples: [...hostile, "a b c d e f ".repeat(16)].map((q): [string] => [q]) },
+    );
+  });
+
+  test("any name can be saved, and is found by itself", async () => {
+    const odd = await server.supplier("O'Neil & \\Sons 🧀");
+    const names = ['O\'Neil \\ 100% "best"', "焼き海苔", "x".repeat(300), "ﷺ".repeat(300), "a1 ".repeat(99).trim()];
+    await shelve(
+      server,
+      odd,
+      [...names, ...hostile.slice(1)].map((name) => ({ name, sku: name.slice(0, 64), category: name.slice(0, 80) })),
+    );
+    for (const name of names) {
+      const { items } = await odd.call(api.listProducts, { query: { q: name.slice(0, 200) } });
+      expect(items.map((each) => each.name)).toContain(name);
+    }
+    expect(await odd.all(api.listProducts, { query: { q: "neil", limit: 1 } })).toHaveLength(14);
+  });
+
+  test("over 200 characters, or a cursor from elsewhere, gets 422", async () => {
+    const status = async (query) => (await chef.attempt(api.listProducts, { query })).status;
+    expect([await status({ q: "é".repeat(200) }), await status({ q: "é".repeat(201) })]).toEqual([200, 422]);
+    const { nextCursor: cursor } = await chef.call(api.listProducts, { query: { sort: "price" } });
+    for (const query of [{ sort: "newest", cursor }, { q: "pepper", cursor }, { cursor: "x" }]) {
+      expect(await status(query)).toBe(422);
+    }
+  });
+});
+
+test("after edits from several suppliers at once, the kept counts equal a recount", async () => {
+  const changes = fc.sample(product, { seed: 5, numRuns: 60 });
+  await Promise.all([
+    shelve(server, grocer, changes),
+    saveProducts(
+      server.newWork(),
+      dairy.companyId,
+      changes.map((change, at) => ({ ...change, id: ids[at] })),
+    ),
+    dairy.call(api.updateCompany, { params: { id: dairy.companyId }, body: { name: "Wild Creamery" } }),
+    ...ids.slice(55, 65).map((id) => dairy.call(api.updateProduct, { params: { id }, body: { active: false } })),
+  ]);
+  const wrong = await rows(
+    server.newWork().db,
+    sql`select word from search_words where listed <> (
+          select count(*) from search_entries where active and word = any(tsvector_to_array(ts_filter(terms, '{a,b,c}'))))
+        union all select key from search_categories
+        where listed <> (select count(*) from products where active and category_key = key)
+        union all select supplier_id::text from search_suppliers as kept
+        where listed <> (select count(*) from products where active and supplier_id = kept.supplier_id)`,
+  );
+  expect(wrong).toEqual([]);
+  const renamed = await dairy.call(api.listCategories, { query: { q: "creamery" } });
+  expect(renamed.total).toBe(400);
+});

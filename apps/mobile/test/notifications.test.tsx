@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { api, type Notification } from "@larder/contract";
+import { screen } from "@testing-library/react-native";
+import { pushGateway } from "../src/features/notifications/push-gateway";
+import { cast, openApp } from "./app";
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Takes the local gateway's place, and gives a function that emits a made-up notification. */
+function standInForPush() {
+  const handlers = new Set<(notification: Notification) => void>();
+  jest.spyOn(pushGateway, "onReceive").mockImplementation((handler) => {
+    handlers.add(handler);
+    return () => handlers.delete(handler);
+  });
+  return (notification: Notification) => handlers.forEach((handler) => handler(notification));
+}
+
+test("what the push gateway receives shows in the list, and counts once on the tab", async () => {
+  const emit = standInForPush();
+  const chef = await cast.customer();
+  await openApp(chef, "/notifications");
+  await screen.findByText("No notifications yet");
+
+  const notification: Notification = {
+    id: randomUUID(),
+    userId: chef.userId,
+    companyId: chef.companyId,
+    category: "order",
+    title: "Order shipped",
+    body: "Alpine Dairy is on its way.",
+    targetType: "order",
+    targetId: randomUUID(),
+    commentId: null,
+    read: false,
+    createdAt: new Date().toISOString(),
+  };
+  // The server does not know this notification, and a refetch would remove it.
+  jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("Network request failed"));
+  emit(notification);
+  emit(notification);
+  expect(await screen.findAllByText("Order shipped")).toHaveLength(1);
+  expect(screen.getByRole("tab", { name: "Notifications, 1 unread" })).toBeTruthy();
+});
+
+test("with push denied, the list still fills from the socket", async () => {
+  const register = jest.spyOn(pushGateway, "register").mockRejectedValue(new Error("Push is denied."));
+  const [dairy, chef] = [await cast.supplier(), await cast.customer()];
+  const product = await dairy.call(api.createProduct, {
+    body: { name: "Brie", category: "Cheese", unit: "kg", packSize: 1, priceCents: 1250 },
+  });
+  await openApp(dairy, "/notifications");
+  await screen.findByText("No notifications yet");
+
+  const requestedDate = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
+  const lines = [{ productId: product.id, quantity: 1, unitPriceCents: 1250 }];
+  await chef.call(api.placeOrder, { body: { supplierId: dairy.companyId, requestedDate, lines } });
+  expect(await screen.findByRole("tab", { name: "Notifications, 1 unread" })).toBeTruthy();
+  expect(register).toHaveBeenCalledWith(dairy.userId);
+});

@@ -9,11 +9,20 @@ async function equip(page: Page) {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send("WebAuthn.enable");
   await devtools.send("WebAuthn.addVirtualAuthenticator", {
-    options: { protocol: "ctap2", transport: "internal", hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: "ctap2",
+      transport: "internal",
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   const jumps: URL[] = [];
   await devtools.send("Page.enable");
-  devtools.on("Page.frameRequestedNavigation", ({ url }) => url.startsWith(handoffRedirect) && jumps.push(new URL(url)));
+  devtools.on(
+    "Page.frameRequestedNavigation",
+    ({ url }) => url.startsWith(handoffRedirect) && jumps.push(new URL(url)),
+  );
   return jumps;
 }
 
@@ -31,10 +40,15 @@ function newVisit(extra = {}) {
 test("a user changes their name and photo, which is shrunk before it is sent", async ({ cast, open }) => {
   const chef = await cast.customer();
   const page = await open(chef, "/account");
-  const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="3000" height="4000"><circle cx="1500" cy="2000" r="900" fill="teal"/></svg>';
+  const drawing =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="3000" height="4000"><circle cx="1500" cy="2000" r="900" fill="teal"/></svg>';
   await field(page, "Your name").fill("Giulia Bianchi");
   // The server refuses SVG, so this passes only as the app's own JPEG.
-  const stored = await choosePhoto(page, "Add photo", { name: "me.svg", mimeType: "image/svg+xml", buffer: Buffer.from(drawing) });
+  const stored = await choosePhoto(page, "Add photo", {
+    name: "me.svg",
+    mimeType: "image/svg+xml",
+    buffer: Buffer.from(drawing),
+  });
   expect(stored).toMatchObject({ width: 1200, height: 1600 });
   await button(page, "Save changes").click();
   await expect(button(page, "Profile: Giulia Bianchi at Trattoria Sole")).toBeVisible();
@@ -94,7 +108,7 @@ test("a passkey is added, signs in, and no longer does once removed", async ({ c
   await expect(page.getByRole("alert")).toContainText(/passkey/i);
 });
 
-test("the hand-off page adds a passkey for a phone, then signs it in with a one-use code", async ({ cast, open }) => {
+test("the hand-off page adds a passkey for a phone, and returns without a code", async ({ cast, open }) => {
   const chef = await cast.customer();
   const page = await open(null, newVisit({ intent: "add-passkey", login_hint: chef.email }).path);
   const jumps = await equip(page);
@@ -103,6 +117,18 @@ test("the hand-off page adds a passkey for a phone, then signs it in with a one-
   await button(page, "Add passkey").click();
   await expect.poll(() => jumps.map(String)).toEqual([`${handoffRedirect}?state=s1`]);
   expect(await chef.all(api.listPasskeys)).toHaveLength(1);
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test("the hand-off page asks even a signed-in browser, and returns a one-use code to the app alone", async ({
+  cast,
+  open,
+}) => {
+  const chef = await cast.customer();
+  const page = await open(chef, "/account");
+  const jumps = await equip(page);
+  await button(page, "Add passkey").click();
+  await expect(text(page, /not used yet$/)).toBeVisible();
 
   const { path, codeVerifier } = newVisit({ redirect_uri: "elsewhere://ignored" });
   await page.goto(path);
@@ -111,11 +137,10 @@ test("the hand-off page adds a passkey for a phone, then signs it in with a one-
   await expectAccessible(page);
   await shoot(page, "handoff");
   await button(page, "Continue in the app").click();
-  await expect.poll(() => jumps.length).toBe(2);
-  expect([...jumps[1].searchParams.keys()]).toEqual(["state", "code"]);
+  await expect.poll(() => jumps.length).toBe(1);
+  expect([...jumps[0].searchParams.keys()]).toEqual(["state", "code"]);
 
-  const body = { code: jumps[1].searchParams.get("code"), codeVerifier };
+  const body = { code: jumps[0].searchParams.get("code"), codeVerifier };
   expect((await cast.stranger.call(api.finishHandoff, { body })).user.id).toBe(chef.userId);
   expect((await cast.stranger.attempt(api.finishHandoff, { body })).status).not.toBe(200);
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });

@@ -2,7 +2,10 @@ import { api } from "@larder/contract";
 import { button, expect, expectAccessible, field, openTab, shoot, test, text } from "./support/fixtures";
 import { newAddress, openAccount, signInByCode } from "./support/steps";
 
-test("a wrong address or code gets its error beside the field, and the right code still works", async ({ cast, open }) => {
+test("a wrong address or code gets its error beside the field, and the right code still works", async ({
+  cast,
+  open,
+}) => {
   const email = newAddress();
   const page = await open(null);
   await field(page, "E-mail").fill("chef@");
@@ -23,7 +26,10 @@ test("a wrong address or code gets its error beside the field, and the right cod
   await expect(text(page, "Set up your company")).toBeVisible();
 });
 
-test("a link opens its page after sign-in, and the next start opens the last page but never an editor", async ({ cast, open }) => {
+test("a link opens its page after sign-in, and the next start opens the last page but never an editor", async ({
+  cast,
+  open,
+}) => {
   const chef = await cast.customer();
   const page = await open(null, "/account/notifications");
   await signInByCode(page, cast, chef.email);
@@ -59,7 +65,8 @@ test("a 401 returns to sign-in and keeps the user's saved state, which signing o
   await button(page, "Yes, sign out").click();
   await expect(button(page, "Send code")).toBeVisible();
   await expect.poll(storedKeys).toEqual([]);
-  const status = async () => (await fetch(`${cast.url}/api/me`, { headers: { authorization: `Bearer ${token}` } })).status;
+  const status = async () =>
+    (await fetch(`${cast.url}/api/me`, { headers: { authorization: `Bearer ${token}` } })).status;
   await expect.poll(status).toBe(401);
 });
 
@@ -92,8 +99,8 @@ test("a 422 from the server shows under its field", async ({ cast, open }) => {
 });
 
 test("a failed write keeps what was typed and offers Retry", async ({ cast, open }) => {
-  const chef = await cast.customer();
-  const page = await open(chef, "/company/edit");
+  const page = await open(await cast.customer(), "/company");
+  await button(page, "Edit profile").click();
   await page.route("**/api/companies/*", (route) => route.abort(), { times: 1 });
   await field(page, "Company name").fill("Trattoria Luna");
   await button(page, "Save profile").click();
@@ -136,4 +143,24 @@ test("a login page in the server's place counts as offline", async ({ cast, open
   await expect(text(page, "Offline")).toBeVisible();
   await page.unrouteAll();
   await expect(text(page, /^Owner · /)).toBeVisible();
+});
+
+test("a tab keeps its place under a stacked page, and discarding an edit goes on to the tapped tab", async ({
+  cast,
+  open,
+}) => {
+  const page = await open(await cast.customer(), "/company");
+  await button(page, "Invite member").click();
+  await field(page, "E-mail").fill("half@typed");
+  await button(page, "Close").click();
+
+  await button(page, "Edit profile").click();
+  await field(page, "Company name").fill("Trattoria Luna");
+  await openTab(page, "Notifications");
+  await button(page, "Discard").click();
+  await expect(page).toHaveURL("/notifications");
+
+  await openTab(page, "Company");
+  await button(page, "Invite member").click();
+  await expect(field(page, "E-mail")).toHaveValue("half@typed");
 });

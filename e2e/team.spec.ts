@@ -162,6 +162,8 @@ test("a supplier states its delivery terms, and is asked before typing is lost",
   await field(page, "Minimum order").fill("80,5");
   await button(page, "Cancel").click();
   await button(page, "Keep editing").click();
+  await openTab(page, "Orders");
+  await button(page, "Keep editing").click();
   await button(page, "Save profile").click();
   await expect(text(page, "Enter a time, such as 16:30.")).toBeVisible();
   await expectAccessible(page);

@@ -1,9 +1,11 @@
 import { handoffRedirect } from "@larder/contract";
 
-/** The return from the sign-in page is for expo-auth-session, and must not move the app to another screen. */
+/** Turns a link that the system hands over into a route of the app, or into null to stay on the open screen. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  if (!path.startsWith(handoffRedirect)) {
-    return path;
+  // The return from the sign-in page is for expo-auth-session.
+  if (path.startsWith(handoffRedirect)) {
+    return initial ? "/" : null;
   }
-  return initial ? "/" : null;
+  // A shared link names the server's preview page, which has the app's route after /share.
+  return path.replace(/^https:\/\/[^/]+\/share(?=\/)/, "");
 }

@@ -38,6 +38,13 @@
       [data-glyphs]::before {
         content: attr(data-glyphs);
       }
+      /* Safari on a phone zooms in on any smaller field. */
+      @supports (-webkit-touch-callout: none) {
+        input,
+        textarea {
+          font-size: 16px !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
 import * as WebBrowser from "expo-web-browser";
+import { redirectSystemPath } from "../app/+native-intent";
 import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
 
 jest.mock("expo-web-browser", () => ({ ...jest.requireActual("expo-web-browser"), openAuthSessionAsync: jest.fn() }));
@@ -97,4 +98,12 @@ test("adding a passkey opens the server's page for this account, with no token i
   });
   await press("Add passkey");
   expect(await screen.findByText("Passkey added")).toBeTruthy();
+});
+
+test("links from the system become routes, except the return from the sign-in page", () => {
+  const routeOf = (path, initial = false) => redirectSystemPath({ path, initial });
+  expect(routeOf("https://larder.example.com/share/posts/1")).toBe("/posts/1");
+  expect(routeOf("larder://posts/1")).toBe("larder://posts/1");
+  expect(routeOf(`${handoffRedirect}?code=1`)).toBeNull();
+  expect(routeOf(`${handoffRedirect}?code=1`, true)).toBe("/");
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { colors, pressedLooks, radii, sizes, space, type Ink } from "@/src/lib/theme";
 import { Icon, type IconName } from "./icon";
+import { onSpaceKey } from "./space-key";
 import { Text } from "./text";
 
 type Props = {
@@ -38,7 +39,9 @@ export function Row(props: Props): ReactElement {
         ) : null}
       </View>
       {checked === undefined ? null : (
-        <View style={[styles.ring, multiple && styles.box, checked && styles.ringChecked]}>{checked ? <Icon name="check" size={14} tone="onDark" /> : null}</View>
+        <View style={[styles.ring, multiple && styles.box, checked && styles.ringChecked]}>
+          {checked ? <Icon name="check" size={14} tone="onDark" /> : null}
+        </View>
       )}
       {onPress && checked === undefined && !trailing ? <Icon name="chevron-right" tone="faint" /> : null}
     </>
@@ -51,6 +54,7 @@ export function Row(props: Props): ReactElement {
           aria-checked={checked}
           aria-label={spokenLabel}
           onPress={() => onPress()}
+          {...(checked === undefined ? null : onSpaceKey(onPress))}
           style={({ pressed }) => [styles.main, pressed && pressedLooks.row]}
         >
           {content}
@@ -74,7 +78,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radii.sm,
   },
-  ring: { width: 22, height: 22, alignItems: "center", justifyContent: "center", borderRadius: radii.full, borderWidth: 1, borderColor: colors.borderField },
+  ring: {
+    width: 22,
+    height: 22,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.borderField,
+  },
   box: { borderRadius: 6 },
   ringChecked: { borderColor: colors.blue, backgroundColor: colors.blue },
   words: { flex: 1, gap: 2 },

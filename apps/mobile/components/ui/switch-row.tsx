@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { colors, pressedLooks, radii, sizes, space } from "@/src/lib/theme";
+import { onSpaceKey } from "./space-key";
 import { Text } from "./text";
 
 type Props = {
@@ -22,6 +23,7 @@ export function SwitchRow({ label, value, onChange, detail, disabled, hideLabel 
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
+      {...(disabled ? null : onSpaceKey(() => onChange(!value)))}
       style={({ pressed }) => [styles.row, (pressed || disabled) && pressedLooks.row]}
     >
       {hideLabel ? null : (

@@ -20,6 +20,7 @@ export function connectLive(token: string, { onConnect, onDrop }: Callbacks): ()
     auth: { token },
     transports: ["websocket"],
     forceNew: true,
+    timeout: 10_000,
     reconnectionDelay: 500,
     reconnectionDelayMax: 15_000,
   });

@@ -1,13 +1,19 @@
 import { router } from "expo-router";
 
-export type TabPath = "/feed" | "/catalog" | "/products" | "/orders" | "/notifications" | "/company";
+const tabPaths = ["/feed", "/catalog", "/products", "/orders", "/notifications", "/company"] as const;
+export type TabPath = (typeof tabPaths)[number];
+
+export function isTabPath(address: string): boolean {
+  return tabPaths.some((path) => path === address.split("?")[0]);
+}
 
 /** Shows a tab where the user left it. `router.push` from a stacked page would mount a second set of tabs. */
 export function goToTab(pathname: TabPath, params?: Record<string, string>): void {
   if (router.canDismiss()) {
-    router.dismissAll();
+    router.dismissTo({ pathname, params });
+  } else {
+    router.navigate({ pathname, params });
   }
-  router.navigate({ pathname, params });
 }
 
 /** Goes back, or to `fallback` when this page was the first one opened. */

@@ -63,7 +63,8 @@ export async function request<R extends Route>(
       ? new RequestError(413, { code: "too_large", message: "That is too large to send." })
       : unreachable();
   }
-  setOnline(true);
+  // Without its database, the server is as good as away.
+  setOnline(refusal?.code !== "unavailable");
 
   // An answer for the previous user or company must not land in the stores of the present one.
   if (!input.as && !isStillSender(route, sender)) {

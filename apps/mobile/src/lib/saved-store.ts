@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { readStored, storagePrefix, type Scope } from "./device-storage";
+import { onStoredElsewhere } from "./other-windows";
 import { parseJson } from "./parse-json";
 
 export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
@@ -10,7 +11,14 @@ export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
 };
 
 let opened: { prefix: string; texts: Map<string, string> } | null = null;
-const reloaders = new Set<() => void>();
+const reloaders = new Map<string, () => void>();
+
+onStoredElsewhere((key, text) => {
+  if (opened && key.startsWith(opened.prefix)) {
+    opened.texts.set(key, text);
+    reloaders.get(key.slice(opened.prefix.length))?.();
+  }
+});
 
 /**
  * A zustand store of plain data that is saved per user and company, and is loaded before any screen shows.
@@ -38,7 +46,7 @@ export function createSavedStore<State extends object>(
       lastWrite.catch(() => undefined);
     }
   });
-  reloaders.add(() => {
+  reloaders.set(name, () => {
     reloading = true;
     store.setState(load(), true);
     reloading = false;

@@ -1,6 +1,5 @@
 import { api, me as meSchema, type Me, type SignedIn } from "@larder/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Href } from "expo-router";
 import { z } from "zod";
 import { create } from "zustand";
 import { removeStored } from "@/src/lib/device-storage";
@@ -18,7 +17,7 @@ type Session = {
   me: Me | null;
   companyId: string | null;
   /** Where to go once a company is open: a deep link, or a notification's target. */
-  destination: Href | null;
+  destination: string | null;
   /** The server ended the last session, and sign-in says so. */
   expired: boolean;
 };
@@ -119,7 +118,7 @@ export function refreshQuietly(): void {
 }
 
 /** Acts for another of the user's companies, and opens `destination` there. */
-export function switchCompany(companyId: string, destination: Href | null = null): Promise<void> {
+export function switchCompany(companyId: string, destination: string | null = null): Promise<void> {
   return inTurn(() => enter(useIdentity.getState().token, useSession.getState().me, companyId, { destination }));
 }
 

@@ -1,11 +1,16 @@
-import { Redirect, router, useGlobalSearchParams, useUnstableGlobalHref } from "expo-router";
+import { Redirect, router, useUnstableGlobalHref } from "expo-router";
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { ActingContext, actingIn, useSession } from "@/src/features/session";
+import { isTabPath } from "@/src/lib/navigation";
 import { Frame } from "./frame";
 
 /** Lets a member through to the frame. Everyone else, and every change of company, goes by way of the root address. */
 export function FrameGate(): ReactElement | null {
-  return useSession((session) => session.loaded) ? <LoadedGate><Frame /></LoadedGate> : null;
+  return useSession((session) => session.loaded) ? (
+    <LoadedGate>
+      <Frame />
+    </LoadedGate>
+  ) : null;
 }
 
 function LoadedGate({ children }: { children: ReactNode }): ReactElement {
@@ -16,23 +21,15 @@ function LoadedGate({ children }: { children: ReactNode }): ReactElement {
   const [arrival] = useState({ companyId, href });
 
   useEffect(() => {
+    const { destination } = useSession.getState();
     useSession.setState({ destination: arrival.companyId ? null : arrival.href });
-  }, [arrival]);
-
-  // The router leaves its own `withAnchor` flag in the address.
-  const { initial } = useGlobalSearchParams();
-  useEffect(() => {
-    if (initial) {
-      router.setParams({ initial: undefined });
+    if (arrival.companyId && destination && !isTabPath(destination)) {
+      router.push(destination);
     }
-  }, [initial]);
+  }, [arrival]);
 
   if (!acting || companyId !== arrival.companyId) {
     return <Redirect href="/" />;
   }
-  return (
-    <ActingContext value={acting}>
-      {children}
-    </ActingContext>
-  );
+  return <ActingContext value={acting}>{children}</ActingContext>;
 }

@@ -1,0 +1,2 @@
+import "./src/lib/zod-settings";
+import "expo-router/entry";

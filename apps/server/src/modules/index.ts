@@ -3,6 +3,8 @@ import { accountModule } from "./account";
 import { authModule } from "./auth";
 import { catalogModule } from "./catalog";
 import { companiesModule } from "./companies";
+import { feedModule } from "./feed";
+import { linkPreviewsModule } from "./link-previews";
 import { mediaModule } from "./media";
 import { notificationsModule } from "./notifications";
 import { ordersModule } from "./orders";
@@ -16,6 +18,8 @@ export const modules: Module[] = [
   authModule,
   catalogModule,
   companiesModule,
+  feedModule,
+  linkPreviewsModule,
   mediaModule,
   notificationsModule,
   ordersModule,

@@ -1,0 +1,78 @@
+import { and, eq, sql } from "drizzle-orm";
+import { byTime, toPage } from "../../db/paging";
+import { only } from "../../db/queries";
+import { companies, follows, memberships } from "../../db/schema";
+import { enqueue, type Job } from "../../platform/jobs";
+import { delivery, emit, userRoom } from "../../platform/live";
+import type { Work } from "../../platform/work";
+import { memberRooms } from "../companies";
+import { inCompanies, notify } from "../notifications";
+import { postExcerpt } from "./briefs";
+import { selectPost, type PostRow } from "./visibility";
+
+type Progress = { postId: string; news: "published" | "deleted"; cursor?: string };
+
+/** Followers per transaction: the embedded database serves no request while one runs. */
+const batchSize = 1_000;
+
+/** Puts a post in these companies' feeds, for those who mute it too. */
+export async function announcePost(work: Work, post: PostRow, companyIds: string[]): Promise<void> {
+  const { id, supplierId, clientId, createdAt } = post;
+  const members = await work.db
+    .select({ userId: memberships.userId, companyId: memberships.companyId })
+    .from(memberships)
+    .where(and(inCompanies(companyIds), eq(memberships.status, "active")));
+  work.deliver(
+    members.map(({ userId, companyId }) =>
+      delivery([userRoom(userId)], "post:new", { id, supplierId, clientId, createdAt, companyId }),
+    ),
+  );
+}
+
+async function notifyFollowers(work: Work, post: PostRow, companyIds: string[]): Promise<void> {
+  const supplier = only(await work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, post.supplierId)));
+  const notMuted = sql`not exists (select from mutes
+    where mutes.user_id = ${memberships.userId} and mutes.supplier_id = ${post.supplierId})`;
+  await notify(
+    work,
+    and(inCompanies(companyIds), notMuted),
+    {
+      id: post.id,
+      category: "content",
+      title: `New post from ${supplier.name}`,
+      body: postExcerpt(post),
+      targetType: "post",
+      targetId: post.id,
+    },
+    post.authorId,
+  );
+}
+
+/** Tells one batch of followers, and queues the next. */
+export const tellFollowers: Job<Progress> = {
+  name: "tell-followers",
+  async run(work, { postId, news, cursor }) {
+    const [post] = await selectPost.reading(work.db, { id: postId });
+    if (!post || (post.deleted && news === "published")) {
+      return;
+    }
+    const { after, order } = byTime("oldest", [follows.createdAt, follows.customerCompanyId], cursor);
+    const fetched = await work.db
+      .select({ createdAt: follows.createdAt, companyId: follows.customerCompanyId })
+      .from(follows)
+      .where(and(eq(follows.supplierId, post.supplierId), after))
+      .orderBy(...order)
+      .limit(batchSize + 1);
+    const { items, nextCursor } = toPage(fetched, batchSize, (follow) => [follow.createdAt, follow.companyId]);
+    const companyIds = items.map((follow) => follow.companyId);
+    if (news === "published") {
+      await announcePost(work, post, companyIds);
+      await notifyFollowers(work, post, companyIds);
+    } else {
+      emit(work, await memberRooms(work, companyIds), "post:deleted", { id: post.id, supplierId: post.supplierId });
+    }
+    if (nextCursor) {
+      await enqueue(work, tellFollowers, { postId, news, cursor: nextCursor });
+    }
+  },
+};

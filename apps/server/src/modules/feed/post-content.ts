@@ -1,0 +1,56 @@
+import { postFaults, type api, type PostMedia, type Received } from "@larder/contract";
+import { and, eq } from "drizzle-orm";
+import { anyOf } from "../../db/queries";
+import { productPosts, products } from "../../db/schema";
+import { found, invalid } from "../../platform/errors";
+import type { Work } from "../../platform/work";
+import { attachMedia } from "../media";
+import type { MemberWork, PostRow } from "./visibility";
+
+type Content = Pick<PostRow, "text" | "media" | "productIds">;
+type Draft = Required<Received<typeof api.updatePost, "body">>;
+
+/** Kind and size come from the stored files, never from the request. */
+async function claimMedia(work: MemberWork, postId: string, wanted: Draft["media"]): Promise<PostMedia[]> {
+  const files = await attachMedia(work, {
+    holderId: postId,
+    urls: wanted.flatMap(({ url, stillUrl }) => (stillUrl ? [url, stillUrl] : [url])),
+    from: { companyId: work.actor.companyId },
+    field: "media",
+    allowVideo: true,
+  });
+  const fileAt = new Map(files.map((file) => [file.url, file]));
+  return wanted.map(({ url, alt = "", stillUrl = null }) => {
+    const { kind, width, height } = found(fileAt.get(url), "file");
+    if (stillUrl && (kind !== "video" || fileAt.get(stillUrl)?.kind !== "image")) {
+      throw invalid({ media: "Only a video has a still, and the still is a picture." });
+    }
+    return { url, kind, width, height, alt, stillUrl };
+  });
+}
+
+async function ownProductIds({ db, actor }: MemberWork, wanted: string[]): Promise<string[]> {
+  const ids = [...new Set(wanted.map((id) => id.toLowerCase()))];
+  const own = await db.$count(products, and(anyOf(products.id, ids), eq(products.supplierId, actor.companyId)));
+  if (own < ids.length) {
+    throw invalid({ productIds: "Link only products from your own catalog." });
+  }
+  return ids;
+}
+
+/** Checks a draft, and makes its files the post's own. */
+export async function acceptContent(work: MemberWork, postId: string, draft: Draft): Promise<Content> {
+  const media = await claimMedia(work, postId, draft.media);
+  const faults = postFaults({ text: draft.text, media });
+  if (faults) {
+    throw invalid(faults);
+  }
+  return { text: draft.text, media, productIds: await ownProductIds(work, draft.productIds) };
+}
+
+export async function linkProducts({ db }: Work, { id: postId, productIds, createdAt }: PostRow): Promise<void> {
+  await db.delete(productPosts).where(eq(productPosts.postId, postId));
+  if (productIds.length > 0) {
+    await db.insert(productPosts).values(productIds.map((productId) => ({ productId, createdAt, postId })));
+  }
+}

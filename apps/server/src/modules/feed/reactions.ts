@@ -1,0 +1,92 @@
+import { api, type ReactionKind } from "@larder/contract";
+import { and, desc, eq, ne, sql } from "drizzle-orm";
+import { v5 } from "uuid";
+import { byTime, toPage } from "../../db/paging";
+import { notifications, reactions } from "../../db/schema";
+import { endpoint } from "../../platform/endpoint";
+import type { Work } from "../../platform/work";
+import { memberRooms } from "../companies";
+import { inCompanies, notify, rewordNotification, withdrawNotifications, type Recipient } from "../notifications";
+import { companyOf, personOf, postExcerpt } from "./briefs";
+import { changeCounts, countsOf } from "./counts";
+import { findPost, type PostRow } from "./visibility";
+
+const reactorsCompany = companyOf(sql`reactions.company_id`);
+
+/** All of a post's reactions share one notification. */
+export function reactionNoticeId(postId: string): string {
+  return v5(`reactions:${postId}`, v5.URL);
+}
+
+/** Keeps the supplier's one row true. Only a customer's first reaction makes it unread again. */
+async function updateNotice(work: Work, post: PostRow, newcomerId: string | undefined): Promise<void> {
+  const id = reactionNoticeId(post.id);
+  const [latest] = await work.db
+    .select({ company: reactorsCompany })
+    .from(reactions)
+    .where(and(eq(reactions.postId, post.id), ne(reactions.companyId, post.supplierId)))
+    .orderBy(desc(reactions.createdAt))
+    .limit(1);
+  if (!latest) {
+    await withdrawNotifications(work, eq(notifications.id, id));
+    return;
+  }
+  const others = post.like + post.love + post.fire - 1;
+  const andOthers = others === 0 ? "" : ` and ${others.toLocaleString("en")} ${others === 1 ? "other" : "others"}`;
+  const title = `${latest.company.name}${andOthers} reacted to your post`;
+  if (newcomerId) {
+    const notice = { id, title, body: postExcerpt(post), category: "interaction", targetType: "post", targetId: post.id } as const;
+    await notify(work, inCompanies([post.supplierId]), notice, newcomerId);
+  } else {
+    await rewordNotification(work, id, { title });
+  }
+}
+
+/** Brings one user's reaction to the wanted state. The post must be locked. */
+export async function setReaction(
+  work: Work,
+  post: PostRow,
+  { userId, companyId }: Recipient,
+  kind: ReactionKind | null,
+): Promise<PostRow> {
+  const { db, now } = work;
+  const own = and(eq(reactions.userId, userId), eq(reactions.postId, post.id));
+  const [before] = await db.select().from(reactions).where(own);
+  if ((before?.kind ?? null) === kind) {
+    return post;
+  }
+  if (kind) {
+    await db
+      .insert(reactions)
+      .values({ postId: post.id, userId, companyId, kind, createdAt: now })
+      .onConflictDoUpdate({ target: [reactions.userId, reactions.postId], set: { kind } });
+  } else {
+    await db.delete(reactions).where(own);
+  }
+  const change = { ...(before && { [before.kind]: -1 }), ...(kind && { [kind]: 1 }) };
+  const counted = await changeCounts(work, post.id, change, await memberRooms(work, [post.supplierId]));
+  if (!before || !kind) {
+    await updateNotice(work, counted, kind && companyId !== post.supplierId ? userId : undefined);
+  }
+  return counted;
+}
+
+export const reactionEndpoints = [
+  endpoint(api.setReaction, async (call) => {
+    const post = await setReaction(call, await findPost(call, call.params.id, "counts"), call.actor, call.body.kind);
+    return { ...countsOf(post), myReaction: call.body.kind };
+  }),
+
+  endpoint(api.listReactors, async (call) => {
+    const { cursor, limit } = call.query;
+    const post = await findPost(call, call.params.id);
+    const { after, order } = byTime("newest", [reactions.createdAt, reactions.userId], cursor);
+    const fetched = await call.db
+      .select({ user: personOf(sql`reactions.user_id`), company: reactorsCompany, kind: reactions.kind, createdAt: reactions.createdAt })
+      .from(reactions)
+      .where(and(eq(reactions.postId, post.id), after))
+      .orderBy(...order)
+      .limit(limit + 1);
+    return toPage(fetched, limit, (row) => [row.createdAt, row.user.id]);
+  }),
+];

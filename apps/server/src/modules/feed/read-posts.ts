@@ -1,0 +1,57 @@
+import type { Post } from "@larder/contract";
+import { and, sql } from "drizzle-orm";
+import { anyOf, only, prepared } from "../../db/queries";
+import { posts } from "../../db/schema";
+import { loadProducts } from "../catalog";
+import { companyOf, personOf } from "./briefs";
+import { countsOf } from "./counts";
+import { isOpen, requireVisible, type MemberWork } from "./visibility";
+
+// Spelt out, since Drizzle leaves the table's name off a column that it selects from one table.
+const [postId, supplierId, authorId] = [sql`posts.id`, sql`posts.supplier_id`, sql`posts.author_id`];
+
+const postsAsSeen = prepared((db) =>
+  db
+    .select({
+      row: posts,
+      supplier: companyOf(supplierId),
+      author: personOf(authorId),
+      myReaction: sql<Post["myReaction"]>`(select kind from reactions
+        where user_id = ${sql.placeholder("userId")} and post_id = ${postId})`,
+      privateCommentCount: sql<number>`coalesce((select comment_count from private_counts
+        where post_id = ${postId} and company_id = ${sql.placeholder("companyId")}), 0)`,
+    })
+    .from(posts)
+    .where(and(anyOf(posts.id, sql.placeholder("ids")), isOpen(supplierId))),
+);
+
+type Seen = Awaited<ReturnType<typeof postsAsSeen>>[number];
+
+async function present({ db, actor }: MemberWork, seen: Seen[]): Promise<Post[]> {
+  const linked = await loadProducts(db, actor, [...new Set(seen.flatMap(({ row }) => row.productIds))]);
+  const byId = new Map(linked.map((product) => [product.id, product]));
+  return seen.map(({ row, ...rest }) => {
+    const products = row.productIds.flatMap((id) => byId.get(id) ?? []);
+    return {
+      ...row,
+      ...rest,
+      deleted: false,
+      products,
+      productIds: products.map((product) => product.id),
+      reactionCounts: countsOf(row).reactionCounts,
+      commentCount: row.publicCommentCount + rest.privateCommentCount,
+    };
+  });
+}
+
+/** For ids that are known to be the caller's to see. Keeps their order, and leaves out any deleted meanwhile. */
+export async function loadPosts(work: MemberWork, ids: string[]): Promise<Post[]> {
+  const seen = await postsAsSeen(work.db, { ...work.actor, ids });
+  return present(work, ids.flatMap((id) => seen.find(({ row }) => row.id === id && !row.deleted) ?? []));
+}
+
+export async function loadPost(work: MemberWork, id: string): Promise<Post> {
+  const seen = await postsAsSeen(work.db, { ...work.actor, ids: [id] });
+  requireVisible(work.actor, seen[0]?.row);
+  return only(await present(work, seen));
+}

@@ -1,0 +1,43 @@
+import { api } from "@larder/contract";
+import { expect } from "vitest";
+import type { Client } from "./client";
+import type { startTestServer } from "./test-server";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type Member = Awaited<ReturnType<TestServer["customer"]>>;
+
+export const on = ({ id }: { id: string }) => ({ params: { id } });
+
+export const publish = (supplier: Client, text = "This morning's wheels", more = {}) =>
+  supplier.call(api.createPost, { body: { text, ...more } });
+
+export const say = (client: Client, post: { id: string }, text: string, more = {}) =>
+  client.call(api.addComment, { ...on(post), body: { text, ...more } });
+
+export const react = (client: Client, post: { id: string }, kind) =>
+  client.call(api.setReaction, { ...on(post), body: { kind } });
+
+export const follow = (customer: Client, supplier: Member) =>
+  customer.call(api.followSupplier, { params: { supplierId: supplier.companyId } });
+
+export const stock = (supplier: Client, name = "Comté 18 months") =>
+  supplier.call(api.createProduct, { body: { name, category: "Cheese", unit: "kg", packSize: 1, priceCents: 2450 } });
+
+export const noticesOf = (client: Client) => client.all(api.listNotifications);
+
+/** A socket that watches a post. `caughtUp` resolves once all that was sent to it has arrived. */
+export async function watch(member: Member, post: { id: string }) {
+  const line = await member.listen();
+  expect(await line.socket.emitWithAck("post:watch", post.id)).toBe(true);
+  return { ...line, caughtUp: () => line.socket.emitWithAck("post:watch", "nothing") };
+}
+
+/** A supplier with one post, a chef, and the chef's rival. */
+export async function feedScene(server: TestServer) {
+  const dairy = await server.supplier("Alpine Dairy");
+  const chef = await server.customer("Trattoria Sole");
+  const rival = await server.customer("Osteria Luna");
+  const post = await publish(dairy);
+  await server.settle();
+  return { dairy, chef, rival, post };
+}

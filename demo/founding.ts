@@ -1,0 +1,70 @@
+import { readFileSync } from "node:fs";
+import { api, parsePrice, type CompanyType, type Product } from "@larder/contract";
+import { parse } from "csv-parse/sync";
+import { customers, emailOf, suppliers, type DemoCompany } from "./companies";
+import { Register, type Market, type Member } from "./market";
+import { logoPicture, productPicture } from "./pictures";
+
+/** Members by first name, and owners by their company's key as well. Products by name. */
+export type Cast = { members: Register<Member>; products: Register<Product> };
+
+type CatalogRow = Record<"supplier" | "name" | "category" | "packSize" | "unit" | "price" | "icon" | "description", string>;
+
+const foundedHoursAgo = 80 * 24;
+const soldOut = ["Fresh porcini", "Taleggio", "Blue lobster"];
+
+async function found(market: Market, { members }: Cast, type: CompanyType, key: string, company: DemoCompany): Promise<void> {
+  const { logo, team, ...profile } = company;
+  for (const [displayName, role] of team) {
+    const email = emailOf(displayName);
+    const person = await market.signIn(email);
+    await market.call(person, api.updateMe, { body: { displayName } });
+    if (role === "owner") {
+      const serial = String(members.size).padStart(2, "0");
+      const { url: logoUrl } = await market.upload(person, logoPicture(...logo));
+      const body = { ...profile, type, logoUrl, vatNumber: `IT000000001${serial}`, phone: `+39 02 0000 01${serial}` };
+      members.set(key, { ...person, companyId: (await market.call(person, api.createCompany, { body })).id });
+    } else {
+      await market.call(members.named(key), api.invite, { body: { email, role } });
+      for (const { token } of (await market.call(person, api.listOwnInvitations)).items) {
+        await market.call(person, api.acceptInvitation, { params: { token } });
+      }
+    }
+    members.set(displayName.replace(/ .*/, ""), { ...person, companyId: members.named(key).companyId });
+  }
+}
+
+async function list(market: Market, { members, products }: Cast, row: CatalogRow, turn: number): Promise<void> {
+  const { supplier, name, category, unit, description } = row;
+  const owner = members.named(supplier);
+  const { url } = await market.upload(owner, productPicture(row.icon, turn));
+  const product = await market.call(owner, api.createProduct, {
+    body: {
+      name, category, unit, description,
+      packSize: Number(row.packSize),
+      priceCents: parsePrice(row.price) ?? 0,
+      sku: `${supplier.slice(0, 3).toUpperCase()}-${100 + turn}`,
+      inStock: !soldOut.includes(name),
+      imageUrls: [url],
+    },
+  });
+  products.set(name, product);
+}
+
+/** Plans the companies, their teams and their catalogs. The cast fills as the market plays. */
+export function planFounding(market: Market): Cast {
+  const cast: Cast = { members: new Register(), products: new Register() };
+  for (const [type, companies] of [["supplier", suppliers], ["customer", customers]] as const) {
+    for (const [key, company] of Object.entries<DemoCompany>(companies)) {
+      market.at(foundedHoursAgo, () => found(market, cast, type, key, company));
+    }
+  }
+
+  const rows = parse<CatalogRow>(readFileSync(new URL("catalog.csv", import.meta.url)), { columns: true });
+  rows.forEach((row, turn) => {
+    // The suppliers list in turns, so that the newest products are a mix.
+    const fromEnd = rows.slice(turn + 1).filter((later) => later.supplier === row.supplier).length;
+    market.at(foundedHoursAgo / 2 + fromEnd * 24, () => list(market, cast, row, turn));
+  });
+  return cast;
+}

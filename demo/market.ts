@@ -1,0 +1,67 @@
+import { api, type StoredMedia } from "@larder/contract";
+import type { Settings } from "../apps/server/src/platform/settings";
+import { hour } from "../apps/server/src/platform/clock";
+import { createServer } from "../apps/server/src/server";
+import { encodeRequest, readAnswer, type Caller } from "../bench/harness/http-client";
+
+export type Member = { token: string; companyId: string };
+
+/** A server whose clock can be set back, so that what is done through its API gets a history. */
+export type Market = {
+  call: Caller;
+  signIn: (email: string) => Promise<{ token: string }>;
+  upload: (who: { token: string }, picture: Promise<Buffer>) => Promise<StoredMedia>;
+  /** Notes something to do at a moment in the past. It may note later things in turn. */
+  at: (hoursAgo: number, act: (now: Date) => Promise<unknown>) => void;
+  /** Does all that was noted, oldest first, and closes the server. */
+  play: () => Promise<void>;
+};
+
+export async function openMarket(settings: Settings): Promise<Market> {
+  const present = Date.now();
+  let now = new Date(0);
+  let lastSubject = "";
+  const { app, loops, close } = await createServer(settings, {
+    clock: () => now.toISOString(),
+    sendMail: async ({ subject }) => void (lastSubject = /^\d{6} /.test(subject) ? subject : lastSubject),
+  });
+  const agenda: { hoursAgo: number; act: Parameters<Market["at"]>[1] }[] = [];
+
+  const market: Market = {
+    async call(who, route, input) {
+      const response = await app.inject(await encodeRequest(who, route, input));
+      return readAnswer(route, response.statusCode, response.body);
+    },
+    async signIn(email) {
+      await market.call({}, api.startSignIn, { body: { email } });
+      const { token } = await market.call({}, api.verifyCode, { body: { email, code: lastSubject.slice(0, 6) } });
+      return { token };
+    },
+    upload: async (who, picture) => market.call(who, api.uploadMedia, { file: { name: "picture.jpg", bytes: await picture } }),
+    at: (hoursAgo, act) => void agenda.push({ hoursAgo, act }),
+    async play() {
+      try {
+        for (let next; (next = agenda.sort((a, b) => b.hoursAgo - a.hoursAgo).shift()); ) {
+          now = new Date(present - next.hoursAgo * hour);
+          await next.act(now);
+          await loops.jobs.drain();
+        }
+        await loops.mail.drain();
+      } finally {
+        await close();
+      }
+    },
+  };
+  return market;
+}
+
+/** Things that the demo has made, by the names that its script uses for them. */
+export class Register<Value> extends Map<string, Value> {
+  named(name: string): Value {
+    const value = this.get(name);
+    if (value === undefined) {
+      throw new Error(`The demo has nothing named ${name}.`);
+    }
+    return value;
+  }
+}

@@ -1,0 +1,85 @@
+import { api, orderMoves, type OrderMove } from "@larder/contract";
+import { day } from "../apps/server/src/platform/clock";
+import { customers, type CustomerKey, type SupplierKey } from "./companies";
+import type { Cast } from "./founding";
+import type { Market } from "./market";
+
+type Plan = { customer: CustomerKey; supplier: SupplierKey; hoursAgo: number; moves: OrderMove[]; note?: string };
+
+const toTheDoor: OrderMove[] = ["accepted", "preparing", "shipped", "delivered"];
+
+/** Between them, Trattoria Sole and Alpine Dairy each have an order in every status. */
+const recentOrders: Plan[] = [
+  { customer: "sole", supplier: "dairy", hoursAgo: 1, moves: [], note: "Please ring at the side door." },
+  { customer: "sole", supplier: "fish", hoursAgo: 5, moves: ["accepted"], note: "Scaled and gutted, heads on." },
+  { customer: "sole", supplier: "butcher", hoursAgo: 14, moves: ["accepted", "preparing"] },
+  { customer: "sole", supplier: "greens", hoursAgo: 18, moves: ["accepted", "shipped"] },
+  { customer: "sole", supplier: "bakery", hoursAgo: 40, moves: toTheDoor },
+  { customer: "sole", supplier: "dairy", hoursAgo: 96, moves: ["rejected"] },
+  { customer: "sole", supplier: "dairy", hoursAgo: 130, moves: ["cancelled"] },
+  { customer: "hotel", supplier: "dairy", hoursAgo: 2, moves: [], note: "Loading bay B, before 09:00." },
+  { customer: "luna", supplier: "dairy", hoursAgo: 6, moves: ["accepted"] },
+  { customer: "pizzeria", supplier: "dairy", hoursAgo: 16, moves: ["accepted", "preparing"] },
+  { customer: "bistro", supplier: "dairy", hoursAgo: 22, moves: ["accepted", "preparing", "shipped"] },
+];
+
+const favorites = ["Burrata 8 × 125 g", "Sourdough country loaf", "San Marzano tomatoes", "Guanciale", "Fresh porcini", "Carnaroli rice"];
+const viewed = ["Gorgonzola dolce", "Octopus", "Datterini tomatoes", "Lugana 6 × 75 cl"];
+
+function usualNames(customer: CustomerKey, supplier: SupplierKey): string[] {
+  const buys: Partial<Record<SupplierKey, string[]>> = customers[customer].buys;
+  return buys[supplier] ?? [];
+}
+
+function planOrder(market: Market, { members, products }: Cast, plan: Plan, turn: number): void {
+  const { customer, supplier, hoursAgo, moves, note } = plan;
+  market.at(hoursAgo, async (now) => {
+    // No two weeks' orders are quite alike.
+    const names = usualNames(customer, supplier).filter((_, index) => index < 2 || (index + turn) % 5 !== 0);
+    const { id } = await market.call(members.named(customer), api.placeOrder, {
+      body: {
+        supplierId: members.named(supplier).companyId,
+        requestedDate: new Date(now.getTime() + 2 * day).toISOString().slice(0, 10),
+        note,
+        lines: names.map((name, index) => {
+          const { id: productId, priceCents } = products.named(name);
+          return { productId, unitPriceCents: priceCents, quantity: 1 + ((turn + index * 3) % 4) };
+        }),
+      },
+    });
+    moves.forEach((status, step) => {
+      const mover = members.named(orderMoves[status].by === "supplier" ? supplier : customer);
+      const reason = status === "rejected" ? "Snow has closed the pass that day. Could you take Saturday?" : undefined;
+      const hoursLater = ((step + 1) / 5) * Math.min(hoursAgo, 55);
+      market.at(hoursAgo - hoursLater, () => market.call(mover, api.changeOrderStatus, { params: { id }, body: { status, reason } }));
+    });
+  });
+}
+
+/** Plans follows, a month of orders, favorites and views. */
+export function planTrade(market: Market, cast: Cast): void {
+  const { members, products } = cast;
+  const relations = (Object.keys(customers) as CustomerKey[]).flatMap((customer) =>
+    (Object.keys(customers[customer].buys) as SupplierKey[]).map((supplier) => ({ customer, supplier })),
+  );
+  relations.forEach(({ customer, supplier }, turn) =>
+    market.at(900 - turn, () =>
+      market.call(members.named(customer), api.followSupplier, { params: { supplierId: members.named(supplier).companyId } }),
+    ),
+  );
+
+  const history = [650, 330].flatMap((hoursAgo) =>
+    relations.map((relation, turn) => ({ ...relation, hoursAgo: hoursAgo - ((turn * 37) % 170), moves: toTheDoor })),
+  );
+  [...history, ...recentOrders].forEach((plan, turn) => planOrder(market, cast, plan, turn));
+
+  market.at(120, async () => {
+    const chef = members.named("sole");
+    for (const name of favorites) {
+      await market.call(chef, api.addFavorite, { params: { productId: products.named(name).id } });
+    }
+    for (const name of viewed) {
+      await market.call(chef, api.recordView, { params: { id: products.named(name).id } });
+    }
+  });
+}

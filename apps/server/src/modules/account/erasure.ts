@@ -1,0 +1,65 @@
+import { formerUserName, limits } from "@larder/contract";
+import { and, eq, isNotNull, lte, type SQL } from "drizzle-orm";
+import { favorites, idempotencyKeys, invitations, mutes, notifications, outbox, users } from "../../db/schema";
+import type { Chore } from "../../platform/chores";
+import { day, hour, shift } from "../../platform/clock";
+import { enqueue, type Job } from "../../platform/jobs";
+import type { Work } from "../../platform/work";
+import { eraseCredentials } from "../auth";
+import { unlistSupplier } from "../catalog";
+import { membershipsOf, removeErasedMember } from "../companies";
+import { eraseUserActivity } from "../feed";
+import { eraseUserMedia } from "../media";
+import { closeOrdersOf } from "../orders";
+import { eraseSignals } from "../recommendations";
+import { eraseMailFiles } from "./mail-files";
+
+function isDue(now: string): SQL | undefined {
+  return and(isNotNull(users.email), lte(users.deletionRequestedAt, shift(now, -limits.deletionGraceDays * day)));
+}
+
+/** One job a user, so that an erasure that fails holds up no other. */
+export const queueErasures: Chore = {
+  name: "queue-erasures",
+  everyMs: hour,
+  async run(work) {
+    for (const { userId } of await work.db.select({ userId: users.id }).from(users).where(isDue(work.now))) {
+      await enqueue(work, eraseUser, { userId });
+    }
+  },
+};
+
+export const eraseUser: Job<{ userId: string }> = {
+  name: "erase-user",
+  async run(work, { userId }) {
+    const { db } = work;
+    // Checked again under the lock, since the request may have been withdrawn.
+    const [user] = await db.select().from(users).where(and(eq(users.id, userId), isDue(work.now))).for("no key update");
+    if (!user?.email) {
+      return;
+    }
+    await eraseCredentials(work, userId, user.email);
+    await leaveEveryCompany(work, userId);
+    await eraseUserActivity(work, userId);
+    await eraseSignals(work, userId);
+    await eraseUserMedia(work, userId);
+    for (const table of [favorites, mutes, notifications, idempotencyKeys]) {
+      await db.delete(table).where(eq(table.userId, userId));
+    }
+    await db.delete(invitations).where(eq(invitations.email, user.email));
+    await db.delete(outbox).where(eq(outbox.recipient, user.email));
+    await db.update(users).set({ email: null, displayName: formerUserName, avatarUrl: null }).where(eq(users.id, userId));
+    await eraseMailFiles(work.settings, user.email);
+  },
+};
+
+async function leaveEveryCompany(work: Work, userId: string): Promise<void> {
+  const companyIds = (await membershipsOf(work, userId)).map((membership) => membership.companyId);
+  // In one order on every server, so that two erasures cannot deadlock.
+  for (const companyId of companyIds.sort()) {
+    if (await removeErasedMember(work, companyId, userId)) {
+      await unlistSupplier(work, companyId);
+      await closeOrdersOf(work, companyId);
+    }
+  }
+}

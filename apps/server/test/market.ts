@@ -1,0 +1,42 @@
+import { api } from "@larder/contract";
+import { uploadImage } from "./uploads";
+
+/** Text that only the two companies of a deal may ever see. */
+export const secret = "Confidential";
+
+/** A supplier and its customer with one of everything between them, twice where a list can be paged. */
+export async function openMarket(server) {
+  const [customer, supplier] = [await server.customer(), await server.supplier()];
+  let serial = 0;
+  const next = () => (serial += 1);
+
+  function addProduct(more = {}) {
+    const body = { name: `Brie ${next()}`, category: "Cheese", unit: "kg", packSize: 1, priceCents: 900, ...more };
+    return supplier.call(api.createProduct, { body });
+  }
+  const [product, unlisted] = [await addProduct(), await addProduct({ name: `${secret} Brie`, active: false })];
+
+  function orderBody() {
+    const lines = [{ productId: product.id, quantity: 2, unitPriceCents: product.priceCents }];
+    return { supplierId: supplier.companyId, requestedDate: "2099-01-01", note: secret, lines };
+  }
+  const addOrder = () => customer.call(api.placeOrder, { body: orderBody() });
+  const addPost = () => supplier.call(api.createPost, { body: { text: "Fresh wheels", productIds: [product.id] } });
+  const addComment = (body) => customer.call(api.addComment, { params: post, body });
+
+  await customer.call(api.followSupplier, { params: { supplierId: supplier.companyId } });
+  const [order, post] = [await addOrder(), await addPost()];
+  const [privateComment, publicComment] = [await addComment({ text: secret, private: true }), await addComment({ text: "Lovely" })];
+  await addOrder();
+  await addPost();
+  for (const company of [customer, supplier, customer, supplier]) {
+    await company.call(api.invite, { body: { email: `${secret}${next()}@example.com`, role: "admin" } });
+    await company.call(api.addComment, { params: post, body: { text: secret, parentId: privateComment.id } });
+    await customer.call(api.addQuestion, { params: product, body: { text: secret } });
+    await customer.call(api.addFavorite, { params: { productId: (await addProduct()).id } });
+  }
+  await server.settle();
+
+  const image = await uploadImage(supplier);
+  return { server, customer, supplier, product, unlisted, order, post, privateComment, publicComment, image, next, orderBody, addProduct, addOrder, addPost, addComment };
+}

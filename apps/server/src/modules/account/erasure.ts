@@ -1,12 +1,12 @@
 import { formerUserName, limits } from "@larder/contract";
 import { and, eq, isNotNull, lte, type SQL } from "drizzle-orm";
-import { favorites, idempotencyKeys, invitations, mutes, notifications, outbox, users } from "../../db/schema";
+import { idempotencyKeys, invitations, notifications, outbox, users } from "../../db/schema";
 import type { Chore } from "../../platform/chores";
 import { day, hour, shift } from "../../platform/clock";
 import { enqueue, type Job } from "../../platform/jobs";
 import type { Work } from "../../platform/work";
 import { eraseCredentials } from "../auth";
-import { unlistSupplier } from "../catalog";
+import { dropFollows, forgetShopper, unlistSupplier } from "../catalog";
 import { membershipsOf, removeErasedMember } from "../companies";
 import { eraseUserActivity } from "../feed";
 import { eraseUserMedia } from "../media";
@@ -41,9 +41,10 @@ export const eraseUser: Job<{ userId: string }> = {
     await eraseCredentials(work, userId, user.email);
     await leaveEveryCompany(work, userId);
     await eraseUserActivity(work, userId);
+    await forgetShopper(work, userId);
     await eraseSignals(work, userId);
     await eraseUserMedia(work, userId);
-    for (const table of [favorites, mutes, notifications, idempotencyKeys]) {
+    for (const table of [notifications, idempotencyKeys]) {
       await db.delete(table).where(eq(table.userId, userId));
     }
     await db.delete(invitations).where(eq(invitations.email, user.email));
@@ -59,6 +60,7 @@ async function leaveEveryCompany(work: Work, userId: string): Promise<void> {
   for (const companyId of companyIds.sort()) {
     if (await removeErasedMember(work, companyId, userId)) {
       await unlistSupplier(work, companyId);
+      await dropFollows(work, companyId);
       await closeOrdersOf(work, companyId);
     }
   }

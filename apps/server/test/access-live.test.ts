@@ -52,7 +52,7 @@ const table = [
   ["comment:updated", bothSides, () => send(customer, "editComment")],
   ["comment:deleted", bothSides, () => send(customer, "deleteComment")],
   ["needs-reply:changed", ourSupplier, addPublicComment],
-  ["follow:changed", bothSides, () => send(customer, "unfollowSupplier")],
+  ["follow:changed", ourCustomer, () => send(customer, "unfollowSupplier")],
 ];
 
 test("the table has every event in the contract", () => {

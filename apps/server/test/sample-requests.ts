@@ -117,7 +117,7 @@ export const sampleRequests = {
   listPriceListLines: async (market) => ({ ...(await onNewPriceList(market)), query: { group: "new" } }),
   async confirmPriceList(market) {
     const { params, preview } = await onNewPriceList(market);
-    return { params, body: { fingerprint: preview.fingerprint } };
+    return { params, body: { fingerprint: preview.plan.fingerprint } };
   },
 
   placeOrder: ({ orderBody }) => ({ body: { ...orderBody(), note: "" } }),
@@ -142,11 +142,15 @@ export const sampleRequests = {
   listComments: onPost,
   addComment: ({ post, privateComment }) => ({ params: { id: post.id }, body: { text: secret, parentId: privateComment.id } }),
   listQuestions: onProduct,
-  addQuestion: withBody(onProduct, { text: "Raw milk?" }),
+  async addQuestion({ customer, product }) {
+    const params = { id: product.id };
+    const question = await customer.call(api.addQuestion, { params, body: { text: secret } });
+    return { params, body: { text: secret, parentId: question.id } };
+  },
   replyPrivately: ({ publicComment }) => ({ params: { id: publicComment.id }, body: { text: secret } }),
   getThread: onPrivateThread,
   listReplies: onPrivateThread,
-  editComment: withBody(onNewComment, { text: secret }),
+  editComment: withBody(onNewComment, { text: `${secret}, again` }),
   deleteComment: onNewComment,
   listNeedsReply: none,
   markThreadDone: onNewComment,

@@ -59,6 +59,10 @@ export async function mountApi(app: FastifyInstance, endpoints: Endpoint[], newW
         }
       },
       async preValidation(request) {
+        // The upload parser leaves no body, which must not pass for an empty one.
+        if (body && request.isMultipart()) {
+          throw new Refusal(415, { code: "bad_request", message: "Send this request's body as JSON." });
+        }
         request.body ??= body && {};
       },
       async handler(request) {

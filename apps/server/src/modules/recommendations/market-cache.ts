@@ -1,6 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { sql, type SQL } from "drizzle-orm";
-import { inBatches } from "../../db/bulk";
 import { anyOf, only, rows } from "../../db/queries";
 import { companies, products, purchases } from "../../db/schema";
 import { day, minute, shift } from "../../platform/clock";
@@ -9,7 +8,7 @@ import { buildMarket, type Basket, type Market, type ProductFacts } from "./mark
 
 const freshMs = 10 * minute;
 const memoryMs = 365 * day;
-const customersPerBatch = 40;
+const customersPerBatch = 20;
 /** The work on pairs grows with the square of a basket, and a company that buys everything says little. */
 const largestBasket = 1_500;
 /** Up to this many purchases, building takes so little that the market follows every order at once. */
@@ -85,17 +84,10 @@ async function* readBaskets({ db, now }: Work): AsyncGenerator<Basket[]> {
   }
 }
 
-async function readProducts({ db }: Work, ids: string[]): Promise<ProductFacts[]> {
+function readProducts({ db }: Work, ids: string[]): Promise<ProductFacts[]> {
   const { id, name, supplierId, categoryKey, active, inStock } = products;
-  const facts: ProductFacts[] = [];
-  for (const some of inBatches(ids)) {
-    const batch = await db
-      .select({ id, name, supplierId, categoryKey, offered: sql<boolean>`${active} and ${inStock}` })
-      .from(products)
-      .where(anyOf(id, some))
-      .orderBy(id);
-    facts.push(...batch);
-    await letOthersRun();
-  }
-  return facts;
+  return db
+    .select({ id, name, supplierId, categoryKey, offered: sql<boolean>`${active} and ${inStock}` })
+    .from(products)
+    .where(anyOf(id, ids));
 }

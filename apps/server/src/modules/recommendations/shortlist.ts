@@ -26,9 +26,12 @@ function affinities(market: Market, signals: Signals): Map<Trend, Affinity> {
   const found = new Map<Trend, Affinity>();
   for (const [id, weight] of seeds) {
     const partner = market.byId.get(id);
-    partner?.neighbours.forEach((position, at) => {
+    if (!partner) {
+      continue;
+    }
+    market.neighbours(partner.position, (position, cosine) => {
       const trend = market.trends[position];
-      const pull = weight * (partner.cosines[at] ?? 0);
+      const pull = weight * cosine;
       const affinity = trend && found.get(trend);
       if (affinity) {
         affinity.sum += pull;

@@ -14,7 +14,7 @@ const qualities = new Set(
 );
 
 const mostWords = 5;
-const candidatesPerProbe = 40;
+const candidatesPerProbe = 24;
 
 type Candidate = { id: string; name: string; categoryKey: string };
 
@@ -42,7 +42,7 @@ export async function findSimilar({ db }: Work, product: Product, most: number):
     return sql`(select product_id from (
         select product_id, category_key from ${searchEntries}
         where terms @@ (select ${head ? query : null}::tsquery) and active and in_stock and supplier_id <> ${product.supplierId}
-        limit ${sql.raw(String(10 * candidatesPerProbe))}) matching
+        limit ${sql.raw(String(5 * candidatesPerProbe))}) matching
       where ${condition} limit ${sql.raw(String(candidatesPerProbe))})`;
   }
   const candidates = await rows<Candidate>(

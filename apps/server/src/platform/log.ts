@@ -3,8 +3,9 @@ import type { FastifyRequest } from "fastify";
 import { pino, type DestinationStream, type Logger } from "pino";
 import type { Settings } from "./settings";
 
+const jsonString = /"(?:[^"\\]|\\.)*"/g;
 const emailAddress = /[^\s"\\<>]{1,64}(@|%40)[\w-]+(\.[\w-]+)*\.[a-z]{2,}/gi;
-const secret = /(?<![\w\\-])[\w-]{43}(?![\w-])/g;
+const secret = /(?<![\w-])[\w-]{43}(?![\w-])/g;
 
 /** JSON lines that hold no token, sign-in code, e-mail address or text that a user wrote. */
 export function createLog({ LOG_LEVEL }: Pick<Settings, "LOG_LEVEL">, destination?: DestinationStream): Logger {
@@ -13,7 +14,7 @@ export function createLog({ LOG_LEVEL }: Pick<Settings, "LOG_LEVEL">, destinatio
       level: LOG_LEVEL,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (level) => ({ level }) },
-      serializers: { err: describeError, req: describeRequest },
+      serializers: { err: safePartsOf, req: describeRequest },
       hooks: {
         // Given only an error, pino would use its message as the line's.
         logMethod(args, write) {
@@ -23,11 +24,15 @@ export function createLog({ LOG_LEVEL }: Pick<Settings, "LOG_LEVEL">, destinatio
           write.apply(this, isOwnMessage ? [first as object, "An error occurred"] : args);
         },
         // For what libraries put in their messages.
-        streamWrite: (line) => line.replace(emailAddress, "[e-mail]").replace(secret, "[secret]"),
+        streamWrite: (line) => line.replace(jsonString, (text) => JSON.stringify(mask(JSON.parse(text)))),
       },
     },
     destination,
   );
+}
+
+function mask(text: string): string {
+  return text.replace(emailAddress, "[e-mail]").replace(secret, "[secret]");
 }
 
 /** The route's pattern, never the address: invitation tokens and search text travel in addresses. */
@@ -36,7 +41,7 @@ function describeRequest({ method, routeOptions }: FastifyRequest): object {
 }
 
 /** Drizzle's message lists the statement's parameters, and PostgreSQL quotes the values that it refuses. */
-function describeError(error: unknown): object {
+function safePartsOf(error: unknown): object {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
@@ -50,6 +55,6 @@ function describeError(error: unknown): object {
     column,
     constraint,
     stack: error.stack?.replace(error.message, "").match(/(?<=^\s+at ).*/gm),
-    cause: error.cause ? describeError(error.cause) : undefined,
+    cause: error.cause ? safePartsOf(error.cause) : undefined,
   };
 }

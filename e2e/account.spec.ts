@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { api, handoffRedirect } from "@larder/contract";
 import type { Page } from "@playwright/test";
+import sharp from "sharp";
 import { button, expect, expectAccessible, field, shoot, test, text } from "./support/fixtures";
 import { choosePhoto, signInByCode } from "./support/steps";
 
@@ -37,19 +38,21 @@ function newVisit(extra = {}) {
   return { codeVerifier, path: `/handoff?${new URLSearchParams({ code_challenge, state: "s1", ...extra })}` };
 }
 
-test("a user changes their name and photo, which is shrunk before it is sent", async ({ cast, open }) => {
+test("a user changes their name and photo, which is shrunk before it is sent and keeps its clear ground", async ({ cast, open }) => {
   const chef = await cast.customer();
   const page = await open(chef, "/account");
   const drawing =
     '<svg xmlns="http://www.w3.org/2000/svg" width="3000" height="4000"><circle cx="1500" cy="2000" r="900" fill="teal"/></svg>';
   await field(page, "Your name").fill("Giulia Bianchi");
-  // The server refuses SVG, so this passes only as the app's own JPEG.
+  // The server refuses SVG, so this passes only as the app's own copy.
   const stored = await choosePhoto(page, "Add photo", {
     name: "me.svg",
     mimeType: "image/svg+xml",
     buffer: Buffer.from(drawing),
   });
   expect(stored).toMatchObject({ width: 1200, height: 1600 });
+  const picture = sharp(await (await fetch(cast.url + stored.url)).arrayBuffer());
+  expect((await picture.stats()).isOpaque).toBe(false);
   await button(page, "Save changes").click();
   await expect(button(page, "Profile: Giulia Bianchi at Trattoria Sole")).toBeVisible();
   expect((await chef.call(api.getMe)).avatarUrl).toBe(stored.url);

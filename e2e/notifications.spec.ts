@@ -1,16 +1,10 @@
 import { api } from "@larder/contract";
 import { button, expect, expectAccessible, openTab, shoot, test, text } from "./support/fixtures";
+import { openMarket, placeOrder } from "./support/server";
 
-/** A supplier with one product, and a function that orders it. */
-async function trade(cast, supplierName?: string) {
-  const [dairy, chef] = [await cast.supplier(supplierName), await cast.customer()];
-  const product = await dairy.call(api.createProduct, {
-    body: { name: "Brie", category: "Cheese", unit: "kg", packSize: 1, priceCents: 1250 },
-  });
-  const lines = [{ productId: product.id, quantity: 4, unitPriceCents: 1250 }];
-  const requestedDate = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
-  const order = () => chef.call(api.placeOrder, { body: { supplierId: dairy.companyId, requestedDate, lines } });
-  return { dairy, chef, order };
+async function trade(cast) {
+  const { supplier, buyer, product } = await openMarket(cast);
+  return { dairy: supplier, order: () => placeOrder(buyer, [[product, 4]]) };
 }
 
 test("the badge counts live, a notification opens its target, and unread ones come first", async ({ cast, open }) => {

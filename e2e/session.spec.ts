@@ -1,5 +1,6 @@
 import { api } from "@larder/contract";
 import { button, expect, expectAccessible, field, openTab, shoot, test, text } from "./support/fixtures";
+import { openMarket } from "./support/server";
 import { newAddress, openAccount, signInByCode } from "./support/steps";
 
 test("a wrong address or code gets its error beside the field, and the right code still works", async ({
@@ -118,6 +119,8 @@ test("offline, a restart shows saved answers under the banner, and coming back r
   const page = await open(chef, "/company", { offlineReady: true });
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain("listMembers");
 
+  // A browser may empty its own cache at any time.
+  await (await page.context().newCDPSession(page)).send("Network.clearBrowserCache");
   await page.context().setOffline(true);
   await page.reload();
   await expect(text(page, "Offline")).toBeVisible();
@@ -163,4 +166,14 @@ test("a tab keeps its place under a stacked page, and discarding an edit goes on
   await openTab(page, "Company");
   await button(page, "Invite member").click();
   await expect(field(page, "E-mail")).toHaveValue("half@typed");
+});
+
+test("two tabs of one browser share what they save", async ({ cast, open }) => {
+  const { buyer, product } = await openMarket(cast);
+  const first = await open(buyer, "/cart");
+  await expect(first.getByRole("heading", { name: "Cart" })).toBeVisible();
+  const second = await first.context().newPage();
+  await second.goto(`/products/${product.id}`);
+  await button(second, /^Add to cart/).click();
+  await expect(field(first, `Quantity of ${product.name}`)).toHaveValue("1");
 });

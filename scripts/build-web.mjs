@@ -10,12 +10,14 @@ export async function buildWeb(outdir) {
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
 
+  // Scripts that the page does not name, such as the barcode reader, load on first use.
+  const page = readFileSync(path.join(outdir, "index.html"), "utf8");
   const files = readdirSync(outdir, { recursive: true })
     .map((file) => `/${file.replaceAll(path.sep, "/")}`)
-    .filter((file) => /\/(entry|__common|__expo-metro-runtime)-\w+\.js$|\.css$|\.ttf$|\/logo\.\w+\.png$/.test(file))
+    .filter((file) => page.includes(`"${file}"`) || /\.ttf$|\/logo\.\w+\.png$/.test(file))
     .sort();
   const version = createHash("sha256")
-    .update(readFileSync(path.join(outdir, "index.html")) + files.join())
+    .update(page + files.join())
     .digest("hex")
     .slice(0, 16);
   const worker = path.join(outdir, "service-worker.js");

@@ -24,6 +24,8 @@ async function signedInStorage(person: Person) {
 
 export const test = base.extend<{ open: Open }, { cast: Cast }>({
   cast: [
+    // Playwright reads a fixture's needs from this pattern, and this one has none.
+    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startServer(path.join(import.meta.dirname, "../.."));
       const cast = castFor(server);

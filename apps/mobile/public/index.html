@@ -35,7 +35,8 @@
       [tabindex="-1"]:focus-visible {
         outline: none;
       }
-      [data-glyphs]::before {
+      [role="switch"], [role="radio"], [role="checkbox"], [role="tab"] { -webkit-user-select: none; user-select: none; }
+[data-glyphs]::before {
         content: attr(data-glyphs);
       }
       /* Safari on a phone zooms in on any smaller field. */

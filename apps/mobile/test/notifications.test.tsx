@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { api, type Notification } from "@larder/contract";
+import type { Notification } from "@larder/contract";
 import { screen } from "@testing-library/react-native";
+import { openMarket, placeOrder } from "../../../e2e/support/server";
 import { pushGateway } from "../src/features/notifications/push-gateway";
 import { cast, openApp } from "./app";
 
@@ -45,16 +46,11 @@ test("what the push gateway receives shows in the list, and counts once on the t
 
 test("with push denied, the list still fills from the socket", async () => {
   const register = jest.spyOn(pushGateway, "register").mockRejectedValue(new Error("Push is denied."));
-  const [dairy, chef] = [await cast.supplier(), await cast.customer()];
-  const product = await dairy.call(api.createProduct, {
-    body: { name: "Brie", category: "Cheese", unit: "kg", packSize: 1, priceCents: 1250 },
-  });
+  const { supplier: dairy, buyer, product } = await openMarket(cast);
   await openApp(dairy, "/notifications");
   await screen.findByText("No notifications yet");
 
-  const requestedDate = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
-  const lines = [{ productId: product.id, quantity: 1, unitPriceCents: 1250 }];
-  await chef.call(api.placeOrder, { body: { supplierId: dairy.companyId, requestedDate, lines } });
+  await placeOrder(buyer, [[product, 1]]);
   expect(await screen.findByRole("tab", { name: "Notifications, 1 unread" })).toBeTruthy();
   expect(register).toHaveBeenCalledWith(dairy.userId);
 });

@@ -1,6 +1,6 @@
 import { api } from "@larder/contract";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { editProduct, moveOrder, openMarket, placeOrder } from "../../server/test/trade";
+import { editProduct, moveOrder, openMarket, placeOrder } from "../../../e2e/support/server";
 import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
 
 // The platform's calendar is native; this stands where it would, and takes its events.

@@ -1,7 +1,7 @@
 import { api } from "@larder/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
-import { listProduct } from "../../server/test/trade";
+import { listProduct } from "../../../e2e/support/server";
 import { cast, fill, openApp, press } from "./app";
 
 jest.mock("expo-camera", () => ({

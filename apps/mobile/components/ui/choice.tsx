@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { colors, pressedLooks, radii, space } from "@/src/lib/theme";
 import { Card } from "./card";
-import { FieldFrame, type FieldFrameProps } from "./field-frame";
+import { FieldFrame, FieldLabel, type FieldFrameProps } from "./field-frame";
 import { Icon, type IconName } from "./icon";
 import { Row } from "./row";
 import { Sheet } from "./sheet";
@@ -40,14 +40,7 @@ export function Choice<Value extends string | number>(props: Props<Value>): Reac
         style={({ pressed }) => [styles.box, error ? styles.invalid : null, (pressed || disabled) && pressedLooks.row]}
       >
         <View style={styles.words}>
-          <Text variant="overline" tone="second">
-            {label}
-            {required ? (
-              <Text variant="overline" tone="red">
-                {" *"}
-              </Text>
-            ) : null}
-          </Text>
+          <FieldLabel label={label} required={required} />
           <Text variant={chosen ? "bold" : "body"} tone={chosen ? "main" : "faint"} numberOfLines={2}>
             {chosen?.label ?? placeholder}
           </Text>

@@ -21,14 +21,7 @@ export function FieldFrame(props: Props): ReactElement {
   return (
     <View style={style}>
       {hideLabel ? null : (
-        <Text aria-hidden variant="overline" tone="second" style={styles.label}>
-          {label}
-          {required ? (
-            <Text variant="overline" tone="red">
-              {" *"}
-            </Text>
-          ) : null}
-        </Text>
+        <View aria-hidden style={styles.label}><FieldLabel label={label} required={required} /></View>
       )}
       {children}
       {error || help || counter ? (
@@ -50,6 +43,19 @@ export function FieldFrame(props: Props): ReactElement {
         </View>
       ) : null}
     </View>
+  );
+}
+
+export function FieldLabel({ label, required }: Pick<FieldFrameProps, "label" | "required">): ReactElement {
+  return (
+    <Text variant="overline" tone="second">
+      {label}
+      {required ? (
+        <Text variant="overline" tone="red">
+          {" *"}
+        </Text>
+      ) : null}
+    </Text>
   );
 }
 

@@ -1,6 +1,7 @@
 import { characterCount } from "@larder/contract";
-import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useId, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useInputFocus } from "@/hooks/use-input-focus";
 import { colors, fonts, radii, sizes, space } from "@/src/lib/theme";
 import { FieldFrame, type FieldFrameProps } from "./field-frame";
 import { Text } from "./text";
@@ -20,7 +21,7 @@ export type FieldProps = FieldFrameProps &
 /** A labelled text input. Inside react-hook-form, use `FormField`. */
 export function Field(props: FieldProps): ReactElement {
   const { label, required, help, error, hideLabel, style, prefix, trailing, countTo, inputStyle, ...input } = props;
-  const [focused, setFocused] = useState(false);
+  const [focused, focusHandlers] = useInputFocus(input);
   const noteId = useId();
   const counter = countTo
     ? `${characterCount(input.value ?? "").toLocaleString("en")} / ${countTo.toLocaleString("en")}`
@@ -42,14 +43,7 @@ export function Field(props: FieldProps): ReactElement {
           placeholderTextColor={colors.textFaint}
           maxFontSizeMultiplier={2}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
+          {...focusHandlers}
           style={[styles.input, input.multiline && styles.multiline, inputStyle]}
         />
         {trailing}

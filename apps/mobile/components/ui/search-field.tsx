@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useInputFocus } from "@/hooks/use-input-focus";
 import { colors, fonts, radii, shadows, space } from "@/src/lib/theme";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -18,7 +19,7 @@ export type SearchFieldProps = Pick<
 };
 
 export function SearchField({ label, trailing, ...input }: SearchFieldProps): ReactElement {
-  const [focused, setFocused] = useState(false);
+  const [focused, focusHandlers] = useInputFocus(input);
   return (
     <View style={[styles.box, focused && styles.focused]}>
       <Icon name="search" size={16} tone={focused ? "blue" : "faint"} />
@@ -32,14 +33,7 @@ export function SearchField({ label, trailing, ...input }: SearchFieldProps): Re
         enterKeyHint="search"
         maxFontSizeMultiplier={1.5}
         {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          input.onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          input.onBlur?.(event);
-        }}
+        {...focusHandlers}
         style={styles.input}
       />
       {input.value ? (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+import { useInputFocus } from "@/hooks/use-input-focus";
 import { colors, fonts, radii, sizes } from "@/src/lib/theme";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -23,7 +24,7 @@ export function Stepper(props: Props): ReactElement {
   const { label, value, onChange, max, min = 1, onRemove, onValidChange, disabled } = props;
   // Typed text belongs to one label and value, so a recycled row or an outside change drops it.
   const [typed, setTyped] = useState<{ text: string; label: string; value: number } | null>(null);
-  const [focused, setFocused] = useState(false);
+  const [focused, focusHandlers] = useInputFocus();
   const text = typed?.value === value && typed.label === label ? typed.text : String(value);
   const invalid = parse(text) === null;
   const removes = onRemove !== undefined && value <= min;
@@ -68,8 +69,7 @@ export function Stepper(props: Props): ReactElement {
           maxFontSizeMultiplier={1.3}
           value={text}
           onChangeText={handleText}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          {...focusHandlers}
           style={styles.input}
         />
         <IconButton

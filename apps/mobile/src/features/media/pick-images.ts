@@ -9,6 +9,9 @@ export type Picked = { status: "picked"; images: LocalImage[] } | { status: "can
 
 const JPEG_QUALITY = 0.88;
 
+/** Logos and cut-outs come in these. As JPEG, their clear ground would turn black. */
+const mayBeTransparent = /^image\/(png|webp|gif|svg)/;
+
 /** Asks for photo access, lets the user choose up to `limit` pictures, and makes each ready to upload. */
 export async function pickImages(limit: number): Promise<Picked> {
   try {
@@ -26,8 +29,8 @@ export async function pickImages(limit: number): Promise<Picked> {
     }
     // One at a time, since a decoded photo takes tens of megabytes.
     const images: LocalImage[] = [];
-    for (const { uri } of assets.slice(0, limit)) {
-      images.push(await shrinkImage(uri));
+    for (const { uri, mimeType = "" } of assets.slice(0, limit)) {
+      images.push(await shrinkImage(uri, mayBeTransparent.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG));
     }
     return { status: "picked", images };
   } catch {
@@ -35,8 +38,8 @@ export async function pickImages(limit: number): Promise<Picked> {
   }
 }
 
-/** Re-encodes as JPEG, which also converts HEIC, at no more than the long-edge limit. */
-export async function shrinkImage(source: Parameters<typeof ImageManipulator.manipulate>[0]): Promise<LocalImage> {
+/** Re-encodes, which also converts HEIC, at no more than the long-edge limit. */
+export async function shrinkImage(source: Parameters<typeof ImageManipulator.manipulate>[0], format = SaveFormat.JPEG): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(source);
   // Measured after decoding, because a picker's width and height can ignore the photo's orientation.
   let image = await context.renderAsync();
@@ -45,8 +48,8 @@ export async function shrinkImage(source: Parameters<typeof ImageManipulator.man
     image.release();
     image = await context.resize({ [edge]: limits.imageLongEdge }).renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
   image.release();
   context.release();
-  return { uri: saved.uri, width: saved.width, height: saved.height, name: "photo.jpg", mimeType: "image/jpeg" };
+  return { uri: saved.uri, width: saved.width, height: saved.height, name: `photo.${format}`, mimeType: `image/${format}` };
 }

@@ -13,7 +13,7 @@ self.addEventListener("activate", (event) => {
 
 self.addEventListener("fetch", (event) => {
   const { pathname } = new URL(event.request.url);
-  const isPage = event.request.mode === "navigate" && !/^\/(api|media)\//.test(pathname);
+  const isPage = event.request.mode === "navigate" && !/^\/(api|media|share)\//.test(pathname);
   if (isPage || files.includes(pathname)) {
     const saved = caches.match(isPage ? shell : pathname, { cacheName: version, ignoreVary: true });
     event.respondWith(saved.then((response) => response ?? fetch(event.request)));

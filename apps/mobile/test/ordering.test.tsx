@@ -4,7 +4,6 @@ import { editProduct, moveOrder, openMarket, placeOrder } from "../../../e2e/sup
 import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
 
 // The platform's calendar is native; this stands where it would, and takes its events.
-jest.mock("@react-native-community/datetimepicker", () => jest.requireActual("react-native").View);
 
 test("a chef signs in, orders for a day from the calendar, and sees the supplier accept", async () => {
   const { supplier, buyer, product } = await openMarket(cast);

@@ -29,6 +29,8 @@ jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {}
 
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn(), useVideoPlayer: jest.fn(), VideoView: () => null }));
 
+jest.mock("@react-native-community/datetimepicker", () => jest.requireActual("react-native").View);
+
 // Nothing is laid out here, and a list that measures no height shows no rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

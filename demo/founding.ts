@@ -8,12 +8,21 @@ import { logoPicture, productPicture } from "./pictures";
 /** Members by first name, and owners by their company's key as well. Products by name. */
 export type Cast = { members: Register<Member>; products: Register<Product> };
 
-type CatalogRow = Record<"supplier" | "name" | "category" | "packSize" | "unit" | "price" | "icon" | "description", string>;
+type CatalogRow = Record<
+  "supplier" | "name" | "category" | "packSize" | "unit" | "price" | "icon" | "description",
+  string
+>;
 
 const foundedHoursAgo = 80 * 24;
 const soldOut = ["Fresh porcini", "Taleggio", "Blue lobster"];
 
-async function found(market: Market, { members }: Cast, type: CompanyType, key: string, company: DemoCompany): Promise<void> {
+async function found(
+  market: Market,
+  { members }: Cast,
+  type: CompanyType,
+  key: string,
+  company: DemoCompany,
+): Promise<void> {
   const { logo, team, ...profile } = company;
   for (const [displayName, role] of team) {
     const email = emailOf(displayName);
@@ -40,7 +49,10 @@ async function list(market: Market, { members, products }: Cast, row: CatalogRow
   const { url } = await market.upload(owner, productPicture(row.icon, turn));
   const product = await market.call(owner, api.createProduct, {
     body: {
-      name, category, unit, description,
+      name,
+      category,
+      unit,
+      description,
       packSize: Number(row.packSize),
       priceCents: parsePrice(row.price) ?? 0,
       sku: `${supplier.slice(0, 3).toUpperCase()}-${100 + turn}`,
@@ -54,7 +66,10 @@ async function list(market: Market, { members, products }: Cast, row: CatalogRow
 /** Plans the companies, their teams and their catalogs. The cast fills as the market plays. */
 export function planFounding(market: Market): Cast {
   const cast: Cast = { members: new Register(), products: new Register() };
-  for (const [type, companies] of [["supplier", suppliers], ["customer", customers]] as const) {
+  for (const [type, companies] of [
+    ["supplier", suppliers],
+    ["customer", customers],
+  ] as const) {
     for (const [key, company] of Object.entries<DemoCompany>(companies)) {
       market.at(foundedHoursAgo, () => found(market, cast, type, key, company));
     }

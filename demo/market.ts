@@ -37,11 +37,12 @@ export async function openMarket(settings: Settings): Promise<Market> {
       const { token } = await market.call({}, api.verifyCode, { body: { email, code: lastSubject.slice(0, 6) } });
       return { token };
     },
-    upload: async (who, picture) => market.call(who, api.uploadMedia, { file: { name: "picture.jpg", bytes: await picture } }),
+    upload: async (who, picture) =>
+      market.call(who, api.uploadMedia, { file: { name: "picture.jpg", bytes: await picture } }),
     at: (hoursAgo, act) => void agenda.push({ hoursAgo, act }),
     async play() {
       try {
-        for (let next; (next = agenda.sort((a, b) => b.hoursAgo - a.hoursAgo).shift()); ) {
+        for (let next; (next = agenda.sort((a, b) => b.hoursAgo - a.hoursAgo).shift());) {
           now = new Date(present - next.hoursAgo * hour);
           await next.act(now);
           await loops.jobs.drain();

@@ -11,7 +11,10 @@ const hoursBetweenLines = 0.2;
 function planTalk(market: Market, { members }: Cast, { route, id }: Subject, talk: Talk, hoursAgo: number): void {
   const [[opener, text], ...replies] = talk.lines;
   market.at(hoursAgo, async () => {
-    const first = await market.call(members.named(opener), route, { params: { id }, body: { text, private: talk.private } });
+    const first = await market.call(members.named(opener), route, {
+      params: { id },
+      body: { text, private: talk.private },
+    });
     replies.forEach(([speaker, reply], step) =>
       market.at(hoursAgo - (step + 1) * hoursBetweenLines, () =>
         market.call(members.named(speaker), route, { params: { id }, body: { text: reply, parentId: first.id } }),

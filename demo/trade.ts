@@ -23,7 +23,14 @@ const recentOrders: Plan[] = [
   { customer: "bistro", supplier: "dairy", hoursAgo: 22, moves: ["accepted", "preparing", "shipped"] },
 ];
 
-const favorites = ["Burrata 8 × 125 g", "Sourdough country loaf", "San Marzano tomatoes", "Guanciale", "Fresh porcini", "Carnaroli rice"];
+const favorites = [
+  "Burrata 8 × 125 g",
+  "Sourdough country loaf",
+  "San Marzano tomatoes",
+  "Guanciale",
+  "Fresh porcini",
+  "Carnaroli rice",
+];
 const viewed = ["Gorgonzola dolce", "Octopus", "Datterini tomatoes", "Lugana 6 × 75 cl"];
 
 function usualNames(customer: CustomerKey, supplier: SupplierKey): string[] {
@@ -51,7 +58,9 @@ function planOrder(market: Market, { members, products }: Cast, plan: Plan, turn
       const mover = members.named(orderMoves[status].by === "supplier" ? supplier : customer);
       const reason = status === "rejected" ? "Snow has closed the pass that day. Could you take Saturday?" : undefined;
       const hoursLater = ((step + 1) / 5) * Math.min(hoursAgo, 55);
-      market.at(hoursAgo - hoursLater, () => market.call(mover, api.changeOrderStatus, { params: { id }, body: { status, reason } }));
+      market.at(hoursAgo - hoursLater, () =>
+        market.call(mover, api.changeOrderStatus, { params: { id }, body: { status, reason } }),
+      );
     });
   });
 }
@@ -64,7 +73,9 @@ export function planTrade(market: Market, cast: Cast): void {
   );
   relations.forEach(({ customer, supplier }, turn) =>
     market.at(900 - turn, () =>
-      market.call(members.named(customer), api.followSupplier, { params: { supplierId: members.named(supplier).companyId } }),
+      market.call(members.named(customer), api.followSupplier, {
+        params: { supplierId: members.named(supplier).companyId },
+      }),
     ),
   );
 

@@ -15,12 +15,27 @@ describe("threads", () => {
     const answer = await say(staff, post, "It is.", { parentId: question.id });
 
     expect(await rival.all(api.listComments, on(post))).toMatchObject([
-      { id: question.id, company: { name: "Trattoria Sole" }, fromSupplier: false, replyCount: 1, replies: [{ ...answer, fromSupplier: true, replyTo: null }] },
+      {
+        id: question.id,
+        company: { name: "Trattoria Sole" },
+        fromSupplier: false,
+        replyCount: 1,
+        replies: [{ ...answer, fromSupplier: true, replyTo: null }],
+      },
     ]);
     expect(await noticesOf(chef)).toMatchObject([
-      { category: "interaction", title: "Alpine Dairy replied", body: "It is.", targetType: "post", targetId: post.id, commentId: answer.id },
+      {
+        category: "interaction",
+        title: "Alpine Dairy replied",
+        body: "It is.",
+        targetType: "post",
+        targetId: post.id,
+        commentId: answer.id,
+      },
     ]);
-    expect(await noticesOf(dairy)).toMatchObject([{ title: "Trattoria Sole commented on your post", commentId: question.id }]);
+    expect(await noticesOf(dairy)).toMatchObject([
+      { title: "Trattoria Sole commented on your post", commentId: question.id },
+    ]);
     expect([await noticesOf(buyer), await noticesOf(rival)]).toEqual([[], []]);
   });
 
@@ -38,7 +53,8 @@ describe("threads", () => {
   test("a comment sent again exists once, and its event carries the sender's id", async () => {
     const { dairy, chef, post } = await feedScene(server);
     const line = await watch(chef, post);
-    const send = (text = "Once") => chef.attempt(api.addComment, { ...on(post), body: { text, clientId: "c-1" }, key: "k" });
+    const send = (text = "Once") =>
+      chef.attempt(api.addComment, { ...on(post), body: { text, clientId: "c-1" }, key: "k" });
     const [{ body: comment }, repeat] = await Promise.all([send(), send()]);
     await line.caughtUp();
 
@@ -52,13 +68,19 @@ describe("threads", () => {
     const { dairy, chef, post } = await feedScene(server);
     const elsewhere = await say(chef, await publish(dairy), "🧀".repeat(1_000));
     const statusOf = async (body) => (await chef.attempt(api.addComment, { ...on(post), body })).status;
-    expect([await statusOf({ text: " " }), await statusOf({ text: "a".repeat(1_001) }), await statusOf({ text: "x", parentId: elsewhere.id })]).toEqual([422, 422, 404]);
+    expect([
+      await statusOf({ text: " " }),
+      await statusOf({ text: "a".repeat(1_001) }),
+      await statusOf({ text: "x", parentId: elsewhere.id }),
+    ]).toEqual([422, 422, 404]);
   });
 
   test("a long thread pages both ways from any reply, without gap or repeat", async () => {
     const { chef, post } = await feedScene(server);
     const first = await say(chef, post, "Start");
-    const sent = await Promise.all(Array.from({ length: 40 }, (_, index) => say(chef, post, `${index}`, { parentId: first.id })));
+    const sent = await Promise.all(
+      Array.from({ length: 40 }, (_, index) => say(chef, post, `${index}`, { parentId: first.id })),
+    );
     await chef.call(api.deleteComment, on(sent[20]));
     const replies = await chef.all(api.listReplies, on(first));
     expect(new Set(texts(replies)).size).toBe(39);
@@ -66,7 +88,7 @@ describe("threads", () => {
     async function unfold(thread) {
       let shown = thread.replies;
       for (const way of ["earlierCursor", "laterCursor"]) {
-        for (let cursor = thread[way]; cursor; ) {
+        for (let cursor = thread[way]; cursor;) {
           const page = await chef.call(api.listReplies, { ...on(first), query: { cursor, limit: 7 } });
           shown = way === "earlierCursor" ? [...page.items, ...shown] : [...shown, ...page.items];
           cursor = page.nextCursor;
@@ -108,8 +130,15 @@ describe("editing and deleting", () => {
 
     await dairy.call(api.deleteComment, on(comment));
     const listed = await chef.all(api.listComments, on(post));
-    expect(listed).toMatchObject([{ deleted: true, text: "", author: null, company: null, replies: [{ id: reply.id }] }]);
-    const everything = [listed, await noticesOf(dairy), await dairy.all(api.listNeedsReply), await dairy.call(api.getThread, on(reply))];
+    expect(listed).toMatchObject([
+      { deleted: true, text: "", author: null, company: null, replies: [{ id: reply.id }] },
+    ]);
+    const everything = [
+      listed,
+      await noticesOf(dairy),
+      await dairy.all(api.listNeedsReply),
+      await dairy.call(api.getThread, on(reply)),
+    ];
     expect(JSON.stringify(everything)).not.toContain("Regrettable");
     expect((await dairy.attempt(api.deleteComment, on(comment))).status).toBe(404);
     expect((await chef.call(api.getPost, on(post))).commentCount).toBe(1);
@@ -117,7 +146,10 @@ describe("editing and deleting", () => {
     await rival.call(api.deleteComment, on(reply));
     await line.caughtUp();
     expect(await chef.all(api.listComments, on(post))).toEqual([]);
-    expect(line.heard("comment:deleted")).toMatchObject([{ id: comment.id, threadGone: false }, { id: reply.id, parentId: comment.id, threadGone: true }]);
+    expect(line.heard("comment:deleted")).toMatchObject([
+      { id: comment.id, threadGone: false },
+      { id: reply.id, parentId: comment.id, threadGone: true },
+    ]);
     expect(line.heard("post:counts").map((counts) => counts.publicCommentCount)).toEqual([1, 0]);
   });
 
@@ -145,7 +177,11 @@ describe("editing and deleting", () => {
     await Promise.all([react(chef, post, "love"), react(rival, post, "like")]);
 
     await server.newWork().transact((work) => eraseUserActivity(work, chef.userId));
-    expect(await dairy.call(api.getPost, on(post))).toMatchObject({ commentCount: 1, privateCommentCount: 0, reactionCounts: { like: 1, love: 0 } });
+    expect(await dairy.call(api.getPost, on(post))).toMatchObject({
+      commentCount: 1,
+      privateCommentCount: 0,
+      reactionCounts: { like: 1, love: 0 },
+    });
     expect(await dairy.all(api.listComments, on(post))).toMatchObject([{ deleted: true, replies: [{ text: "Yes" }] }]);
     expect(await noticesOf(dairy)).toMatchObject([{ title: "Osteria Luna reacted to your post" }]);
   });
@@ -156,11 +192,17 @@ describe("barring", () => {
     const { dairy, chef, rival, post } = await feedScene(server);
     const earlier = await say(chef, post, "Spam");
     const viewer = await server.colleague(chef, "viewer");
-    const newVenue = server.actingFor(chef, await chef.call(api.createCompany, { body: { ...chef.company, name: "Fresh Start" } }));
+    const newVenue = server.actingFor(
+      chef,
+      await chef.call(api.createCompany, { body: { ...chef.company, name: "Fresh Start" } }),
+    );
     await dairy.call(api.barCustomer, on(chef.company));
 
     for (const member of [chef, viewer, newVenue]) {
-      expect(await member.attempt(api.addComment, { ...on(post), body: { text: "More" } })).toMatchObject({ status: 403, body: { code: "barred" } });
+      expect(await member.attempt(api.addComment, { ...on(post), body: { text: "More" } })).toMatchObject({
+        status: 403,
+        body: { code: "barred" },
+      });
       expect((await member.call(api.listComments, on(post))).barred).toBe(true);
     }
     expect((await chef.attempt(api.editComment, { ...on(earlier), body: { text: "More" } })).status).toBe(403);

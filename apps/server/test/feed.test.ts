@@ -40,7 +40,9 @@ test("for any follows and page size, the feed is those suppliers' posts, newest 
   await fc.assert(
     fc.asyncProperty(fc.subarray(suppliers), fc.integer({ min: 1, max: 8 }), async (followed, limit) => {
       for (const supplier of suppliers) {
-        await chef.call(followed.includes(supplier) ? api.followSupplier : api.unfollowSupplier, { params: { supplierId: supplier.companyId } });
+        await chef.call(followed.includes(supplier) ? api.followSupplier : api.unfollowSupplier, {
+          params: { supplierId: supplier.companyId },
+        });
       }
       const expected = published.filter((post) => followed.some((supplier) => supplier.companyId === post.supplierId));
       expect(ids(await chef.all(api.getFeed, { query: { limit } }))).toEqual(ids(expected));
@@ -53,7 +55,11 @@ test("a cursor that the server did not make gets 422", async () => {
   const { chef, post } = await feedScene(server);
   const comment = await say(chef, post, "Hi");
   const query = { cursor: Buffer.from('["later",1e99]').toString("base64url") };
-  for (const [route, target] of [[api.getFeed, post], [api.listComments, post], [api.listReplies, comment]]) {
+  for (const [route, target] of [
+    [api.getFeed, post],
+    [api.listComments, post],
+    [api.listReplies, comment],
+  ]) {
     expect((await chef.attempt(route, { ...on(target), query })).status).toBe(422);
   }
 });
@@ -65,7 +71,11 @@ test("a page takes as many statements for one item as for many", async () => {
     await publish(dairy, "Cheese", { productIds: [(await stock(dairy)).id] });
     await say(chef, post, "And?", { parentId: (await say(chef, post, "Hi")).id });
   }
-  for (const [member, route] of [[chef, api.getFeed], [chef, api.listComments], [dairy, api.listNeedsReply]]) {
+  for (const [member, route] of [
+    [chef, api.getFeed],
+    [chef, api.listComments],
+    [dairy, api.listNeedsReply],
+  ]) {
     const count = (limit) => server.countStatements(() => member.call(route, { ...on(post), query: { limit } }));
     expect(await count(20)).toBe(await count(1));
   }
@@ -84,5 +94,7 @@ test("2,500 followers, more than one batch, are each notified once", async () =>
 
   const post = await publish(dairy);
   await server.settle();
-  expect(only(await rows(db, sql`select count(*)::int from notifications where target_id = ${post.id}`))).toEqual({ count: 2_500 });
+  expect(only(await rows(db, sql`select count(*)::int from notifications where target_id = ${post.id}`))).toEqual({
+    count: 2_500,
+  });
 });

@@ -17,7 +17,10 @@ test("signed out, a link shows only the supplier's name and logo, and leads to b
   await dairy.call(api.updateCompany, { ...on(dairy.company), body: { logoUrl: logo.url, description: "Trade only" } });
   const post = await publish(dairy, "Trade only", { media: [picture] });
 
-  for (const [kind, id, screen] of [["post", post.id, "posts"], ["supplier", dairy.companyId, "suppliers"]]) {
+  for (const [kind, id, screen] of [
+    ["post", post.id, "posts"],
+    ["supplier", dairy.companyId, "suppliers"],
+  ]) {
     const { status, page } = await open(kind, id);
     expect(status).toBe(200);
     expect(page).toContain('<meta property="og:title" content="Alpine Dairy" />');
@@ -46,7 +49,11 @@ test("a deleted post says so, and no link names a customer", async () => {
   const { dairy, chef, post } = await feedScene(server);
   await dairy.call(api.deletePost, on(post));
   expect(await open("post", post.id)).toEqual({ status: 404, page: expect.stringContaining("This post was deleted") });
-  for (const [kind, id] of [["supplier", chef.companyId], ["post", dairy.companyId], ["post", "%3Cb%3E"]]) {
+  for (const [kind, id] of [
+    ["supplier", chef.companyId],
+    ["post", dairy.companyId],
+    ["post", "%3Cb%3E"],
+  ]) {
     expect(await open(kind, id)).toEqual({ status: 404, page: expect.stringContaining(`This ${kind} was not found`) });
   }
 });

@@ -4,7 +4,8 @@ import { feedScene, on, say, stock } from "./feed-scene";
 import { startTestServer } from "./test-server";
 
 const server = await startTestServer();
-const waiting = async (supplier) => (await supplier.all(api.listNeedsReply, { query: { limit: 1 } })).map((thread) => thread.text);
+const waiting = async (supplier) =>
+  (await supplier.all(api.listNeedsReply, { query: { limit: 1 } })).map((thread) => thread.text);
 
 test("the team shares one list, longest waiting first, that a reply clears and a customer reopens", async () => {
   const { dairy, chef, rival, post } = await feedScene(server);

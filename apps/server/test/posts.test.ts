@@ -18,18 +18,32 @@ describe("publishing", () => {
     const line = await viewer.listen();
     const [first, second] = [await uploadImage(staff, 40, 30), await uploadImage(staff, 20, 50)];
 
-    const post = await publish(staff, "Fresh ricotta", { media: [{ ...second, width: 1, alt: "A tub" }, first], clientId: "c1" });
+    const post = await publish(staff, "Fresh ricotta", {
+      media: [{ ...second, width: 1, alt: "A tub" }, first],
+      clientId: "c1",
+    });
     await server.settle();
 
-    expect(post.media).toEqual([{ ...second, alt: "A tub", stillUrl: null }, { ...first, alt: "", stillUrl: null }]);
+    expect(post.media).toEqual([
+      { ...second, alt: "A tub", stillUrl: null },
+      { ...first, alt: "", stillUrl: null },
+    ]);
     expect((await viewer.call(api.getFeed)).items[0]).toEqual(post);
     for (const member of [chef, viewer]) {
       expect(await noticesOf(member)).toMatchObject([
-        { category: "content", title: "New post from Alpine Dairy", body: "Fresh ricotta", targetType: "post", targetId: post.id },
+        {
+          category: "content",
+          title: "New post from Alpine Dairy",
+          body: "Fresh ricotta",
+          targetType: "post",
+          targetId: post.id,
+        },
       ]);
     }
     expect([await noticesOf(rival), await noticesOf(dairy), await rival.all(api.getFeed)]).toEqual([[], [], []]);
-    await expect.poll(() => line.heard("post:new")).toMatchObject([{ id: post.id, companyId: chef.companyId, clientId: "c1" }]);
+    await expect
+      .poll(() => line.heard("post:new"))
+      .toMatchObject([{ id: post.id, companyId: chef.companyId, clientId: "c1" }]);
   });
 
   test("a member who mutes the supplier gets the post but no notification", async () => {
@@ -129,7 +143,9 @@ describe("changing", () => {
       expect(answer).toMatchObject({ status: 404, body: { code: "post_deleted" } });
     }
     expect((await chef.attempt(api.getThread, on(comment))).status).toBe(404);
-    expect(await Promise.all([video.url, still.url, sizedUrl(still.url, "small")].map(statusOf))).toEqual([404, 404, 404]);
+    expect(await Promise.all([video.url, still.url, sizedUrl(still.url, "small")].map(statusOf))).toEqual([
+      404, 404, 404,
+    ]);
     expect([await noticesOf(chef), await noticesOf(dairy), await dairy.all(api.listNeedsReply)]).toEqual([[], [], []]);
     expect([(await chef.all(api.getFeed)).length, await chef.all(api.listProductPosts, on(product))]).toEqual([1, []]);
     await expect.poll(() => line.heard("post:deleted")).toEqual([{ id: post.id, supplierId: dairy.companyId }]);
@@ -143,7 +159,12 @@ describe("changing", () => {
 
     await Promise.all([pin(post), pin(c)]);
     await pin(b);
-    expect((await page()).map((each) => [each.text, each.pinned])).toEqual([["b", true], ["d", false], ["c", false], [post.text, false]]);
+    expect((await page()).map((each) => [each.text, each.pinned])).toEqual([
+      ["b", true],
+      ["d", false],
+      ["c", false],
+      [post.text, false],
+    ]);
     await pin(b, false);
     expect(texts(await page())).toEqual(["d", "c", "b", post.text]);
   });
@@ -155,7 +176,9 @@ describe("changing", () => {
     await dairy.call(api.updateProduct, { ...on(comte), body: { priceCents: 2600, inStock: false } });
     await dairy.call(api.updateProduct, { ...on(brie), body: { active: false } });
 
-    expect((await chef.call(api.getPost, on(post))).products).toMatchObject([{ id: comte.id, priceCents: 2600, inStock: false }]);
+    expect((await chef.call(api.getPost, on(post))).products).toMatchObject([
+      { id: comte.id, priceCents: 2600, inStock: false },
+    ]);
     expect((await dairy.call(api.getPost, on(post))).productIds).toEqual([comte.id, brie.id]);
     expect(texts(await chef.all(api.listProductPosts, on(comte)))).toEqual(["Two cheeses"]);
     await dairy.call(api.updatePost, { ...on(post), body: { productIds: [] } });
@@ -167,8 +190,24 @@ describe("who sees a post", () => {
   async function expectHidden(viewer, { dairy, post }, comment, product) {
     const body = { text: "x", kind: "like", pinned: true };
     const routes = [
-      ...[api.getPost, api.listComments, api.addComment, api.setReaction, api.updatePost, api.deletePost, api.pinPost, api.listReactors].map((route) => [route, post]),
-      ...[api.getThread, api.listReplies, api.editComment, api.deleteComment, api.replyPrivately, api.markThreadDone].map((route) => [route, comment]),
+      ...[
+        api.getPost,
+        api.listComments,
+        api.addComment,
+        api.setReaction,
+        api.updatePost,
+        api.deletePost,
+        api.pinPost,
+        api.listReactors,
+      ].map((route) => [route, post]),
+      ...[
+        api.getThread,
+        api.listReplies,
+        api.editComment,
+        api.deleteComment,
+        api.replyPrivately,
+        api.markThreadDone,
+      ].map((route) => [route, comment]),
       ...[api.listProductPosts, api.listQuestions, api.addQuestion].map((route) => [route, product]),
       [api.listSupplierPosts, dairy.company],
     ];
@@ -183,14 +222,23 @@ describe("who sees a post", () => {
 
   test("another supplier sees nothing of it", async () => {
     const scene = await feedScene(server);
-    await expectHidden(await server.supplier(), scene, await say(scene.chef, scene.post, "Hi"), await stock(scene.dairy));
+    await expectHidden(
+      await server.supplier(),
+      scene,
+      await say(scene.chef, scene.post, "Hi"),
+      await stock(scene.dairy),
+    );
   });
 
   test("nobody sees a closed company's", async () => {
     const scene = await feedScene(server);
     await follow(scene.chef, scene.dairy);
     const [comment, product] = [await say(scene.chef, scene.post, "Hi"), await stock(scene.dairy)];
-    await server.newWork().db.update(companies).set({ closedAt: server.now() }).where(eq(companies.id, scene.dairy.companyId));
+    await server
+      .newWork()
+      .db.update(companies)
+      .set({ closedAt: server.now() })
+      .where(eq(companies.id, scene.dairy.companyId));
     await expectHidden(scene.chef, scene, comment, product);
   });
 });

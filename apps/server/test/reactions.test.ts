@@ -11,7 +11,10 @@ test("10 quick taps end in the last one, with one notification row", async () =>
   for (const kind of ["like", null, "love", "fire", null, "like", "like", null, "fire", "love"]) {
     await react(chef, post, kind);
   }
-  expect(await chef.call(api.getPost, on(post))).toMatchObject({ myReaction: "love", reactionCounts: { like: 0, love: 1, fire: 0 } });
+  expect(await chef.call(api.getPost, on(post))).toMatchObject({
+    myReaction: "love",
+    reactionCounts: { like: 0, love: 1, fire: 0 },
+  });
   expect(await noticesOf(dairy)).toMatchObject([{ title: "Trattoria Sole reacted to your post", targetId: post.id }]);
 });
 
@@ -50,12 +53,16 @@ test("the shared row follows the reactions, and only a newcomer makes it unread"
   await react(chef, post, "like");
   await dairy.call(api.markAllNotificationsRead);
   await react(rival, post, "fire");
-  expect(await noticesOf(dairy)).toMatchObject([{ title: "Osteria Luna and 2 others reacted to your post", read: false }]);
+  expect(await noticesOf(dairy)).toMatchObject([
+    { title: "Osteria Luna and 2 others reacted to your post", read: false },
+  ]);
 
   await dairy.call(api.markAllNotificationsRead);
   await react(chef, post, "love");
   await react(rival, post, null);
-  expect(await noticesOf(dairy)).toMatchObject([{ title: "Trattoria Sole and 1 other reacted to your post", read: true }]);
+  expect(await noticesOf(dairy)).toMatchObject([
+    { title: "Trattoria Sole and 1 other reacted to your post", read: true },
+  ]);
   await react(chef, post, null);
   expect(await noticesOf(dairy)).toEqual([]);
 });
@@ -63,6 +70,8 @@ test("the shared row follows the reactions, and only a newcomer makes it unread"
 test("only the supplier sees who reacted", async () => {
   const { dairy, chef, post } = await feedScene(server);
   await react(chef, post, "fire");
-  expect(await dairy.all(api.listReactors, on(post))).toMatchObject([{ kind: "fire", user: { id: chef.userId }, company: { name: "Trattoria Sole" } }]);
+  expect(await dairy.all(api.listReactors, on(post))).toMatchObject([
+    { kind: "fire", user: { id: chef.userId }, company: { name: "Trattoria Sole" } },
+  ]);
   expect((await chef.attempt(api.listReactors, on(post))).status).toBe(403);
 });

@@ -24,7 +24,12 @@ function isSupplier({ actor }: MemberWork, { supplierId }: Subject): boolean {
   return actor.companyId === supplierId;
 }
 
-async function startThread(call: MemberWork, id: string, subject: Subject, customerId: string | null): Promise<ThreadRow> {
+async function startThread(
+  call: MemberWork,
+  id: string,
+  subject: Subject,
+  customerId: string | null,
+): Promise<ThreadRow> {
   const { subjectType, subjectId, supplierId } = subject;
   const waitingSince = isSupplier(call, subject) ? null : call.now;
   return only(
@@ -79,7 +84,12 @@ function headline(comment: Comment, productName: string | undefined): string {
   return comment.private ? "wrote privately about your post" : "commented on your post";
 }
 
-async function write(call: Writing, id: string, { thread, replyToUserId }: Slot, productName?: string): Promise<Comment> {
+async function write(
+  call: Writing,
+  id: string,
+  { thread, replyToUserId }: Slot,
+  productName?: string,
+): Promise<Comment> {
   const { db, now, actor, body } = call;
   await db.insert(comments).values({
     id,

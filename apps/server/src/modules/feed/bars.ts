@@ -57,7 +57,9 @@ export const barEndpoints = [
   }),
 
   endpoint(api.unbarCustomer, async ({ db, actor, params }) => {
-    await db.delete(commentBars).where(and(eq(commentBars.supplierId, actor.companyId), eq(commentBars.customerId, params.id)));
+    await db
+      .delete(commentBars)
+      .where(and(eq(commentBars.supplierId, actor.companyId), eq(commentBars.customerId, params.id)));
     return ok;
   }),
 ];

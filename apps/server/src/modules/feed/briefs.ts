@@ -19,7 +19,10 @@ const excerptCharacters = 140;
 export function excerpt(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, " "));
   return characters.length > excerptCharacters
-    ? `${characters.slice(0, excerptCharacters - 1).join("").trimEnd()}…`
+    ? `${characters
+        .slice(0, excerptCharacters - 1)
+        .join("")
+        .trimEnd()}…`
     : characters.join("");
 }
 

@@ -29,7 +29,8 @@ export async function removeComment(work: Work, { thread, comment }: Located): P
   }
 
   const threadGone =
-    replyCount === 0 && (await db.$count(comments, and(eq(comments.id, thread.id), isNotNull(comments.authorId)))) === 0;
+    replyCount === 0 &&
+    (await db.$count(comments, and(eq(comments.id, thread.id), isNotNull(comments.authorId)))) === 0;
   if (threadGone) {
     await db.delete(threads).where(eq(threads.id, thread.id));
   } else {
@@ -58,7 +59,12 @@ async function lockIf(work: MemberWork, id: string, may: typeof mayEditComment, 
 export const changeCommentEndpoints = [
   endpoint(api.editComment, async (call) => {
     const { text } = call.body;
-    const { thread, comment } = await lockIf(call, call.params.id, mayEditComment, "Only its author can edit a comment.");
+    const { thread, comment } = await lockIf(
+      call,
+      call.params.id,
+      mayEditComment,
+      "Only its author can edit a comment.",
+    );
     await refuseBarred(call, thread.supplierId);
     if (text === comment.text) {
       return loadComment(call, comment.id);

@@ -22,7 +22,11 @@ export async function eraseUserActivity(work: Work, userId: string): Promise<voi
     }
   }
 
-  for (const reaction of await db.select().from(reactions).where(eq(reactions.userId, userId)).orderBy(reactions.postId)) {
+  for (const reaction of await db
+    .select()
+    .from(reactions)
+    .where(eq(reactions.userId, userId))
+    .orderBy(reactions.postId)) {
     const post = only(await db.select().from(posts).where(eq(posts.id, reaction.postId)).for("no key update"));
     await setReaction(work, post, reaction, null);
   }

@@ -30,7 +30,9 @@ export async function announcePost(work: Work, post: PostRow, companyIds: string
 }
 
 async function notifyFollowers(work: Work, post: PostRow, companyIds: string[]): Promise<void> {
-  const supplier = only(await work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, post.supplierId)));
+  const supplier = only(
+    await work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, post.supplierId)),
+  );
   const notMuted = sql`not exists (select from mutes
     where mutes.user_id = ${memberships.userId} and mutes.supplier_id = ${post.supplierId})`;
   await notify(

@@ -33,7 +33,12 @@ export const needsReplyEndpoints = [
     const { db, actor, query } = call;
     const waiting = and(eq(threads.supplierId, actor.companyId), isNotNull(threads.waitingSince));
     const { after, order } = byTime("oldest", [threads.waitingSince, threads.id], query.cursor);
-    const fetched = await db.select().from(threads).where(and(waiting, after)).orderBy(...order).limit(query.limit + 1);
+    const fetched = await db
+      .select()
+      .from(threads)
+      .where(and(waiting, after))
+      .orderBy(...order)
+      .limit(query.limit + 1);
     const page = toPage(fetched, query.limit, (thread) => [thread.waitingSince, thread.id]);
     const { count } = only(
       await rows<{ count: number }>(

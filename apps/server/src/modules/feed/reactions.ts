@@ -35,7 +35,14 @@ async function updateNotice(work: Work, post: PostRow, newcomerId: string | unde
   const andOthers = others === 0 ? "" : ` and ${others.toLocaleString("en")} ${others === 1 ? "other" : "others"}`;
   const title = `${latest.company.name}${andOthers} reacted to your post`;
   if (newcomerId) {
-    const notice = { id, title, body: postExcerpt(post), category: "interaction", targetType: "post", targetId: post.id } as const;
+    const notice = {
+      id,
+      title,
+      body: postExcerpt(post),
+      category: "interaction",
+      targetType: "post",
+      targetId: post.id,
+    } as const;
     await notify(work, inCompanies([post.supplierId]), notice, newcomerId);
   } else {
     await rewordNotification(work, id, { title });
@@ -82,7 +89,12 @@ export const reactionEndpoints = [
     const post = await findPost(call, call.params.id);
     const { after, order } = byTime("newest", [reactions.createdAt, reactions.userId], cursor);
     const fetched = await call.db
-      .select({ user: personOf(sql`reactions.user_id`), company: reactorsCompany, kind: reactions.kind, createdAt: reactions.createdAt })
+      .select({
+        user: personOf(sql`reactions.user_id`),
+        company: reactorsCompany,
+        kind: reactions.kind,
+        createdAt: reactions.createdAt,
+      })
       .from(reactions)
       .where(and(eq(reactions.postId, post.id), after))
       .orderBy(...order)

@@ -16,7 +16,10 @@ type Selected = Pick<
 /** A comment as clients get it, and its place. */
 export type Positioned = { threadId: string; position: number; comment: Comment };
 
-export function subjectIds({ subjectType, subjectId }: Pick<ThreadRow, "subjectType" | "subjectId">): Pick<Comment, "postId" | "productId"> {
+export function subjectIds({
+  subjectType,
+  subjectId,
+}: Pick<ThreadRow, "subjectType" | "subjectId">): Pick<Comment, "postId" | "productId"> {
   return subjectType === "post" ? { postId: subjectId, productId: null } : { postId: null, productId: subjectId };
 }
 

@@ -47,7 +47,10 @@ async function present({ db, actor }: MemberWork, seen: Seen[]): Promise<Post[]>
 /** For ids that are known to be the caller's to see. Keeps their order, and leaves out any deleted meanwhile. */
 export async function loadPosts(work: MemberWork, ids: string[]): Promise<Post[]> {
   const seen = await postsAsSeen(work.db, { ...work.actor, ids });
-  return present(work, ids.flatMap((id) => seen.find(({ row }) => row.id === id && !row.deleted) ?? []));
+  return present(
+    work,
+    ids.flatMap((id) => seen.find(({ row }) => row.id === id && !row.deleted) ?? []),
+  );
 }
 
 export async function loadPost(work: MemberWork, id: string): Promise<Post> {

@@ -29,7 +29,11 @@ function replyPage(fetched: Positioned[], way: Way, count: number): Page<Comment
   return { ...page, items: way === "earlier" ? items.reverse() : items };
 }
 
-export async function loadReplies(work: Work, threadId: string, query: { cursor?: string; limit: number }): Promise<Page<Comment>> {
+export async function loadReplies(
+  work: Work,
+  threadId: string,
+  query: { cursor?: string; limit: number },
+): Promise<Page<Comment>> {
   const [way, position] = readCursor(replyKey, query.cursor) ?? ["later", 0];
   return replyPage(await selectComments(work, repliesBeside(threadId, way, position, query.limit)), way, query.limit);
 }
@@ -53,8 +57,16 @@ export async function fillThreads(
   );
   return threads.flatMap((thread) => {
     const [first, ...rest] = fetched.filter((row) => row.threadId === thread.id);
-    const before = replyPage(rest.filter((row) => row.position < position), "earlier", earlier);
-    const after = replyPage(rest.filter((row) => row.position >= position), "later", later);
+    const before = replyPage(
+      rest.filter((row) => row.position < position),
+      "earlier",
+      earlier,
+    );
+    const after = replyPage(
+      rest.filter((row) => row.position >= position),
+      "later",
+      later,
+    );
     return first
       ? {
           ...first.comment,

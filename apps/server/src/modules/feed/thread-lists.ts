@@ -39,7 +39,10 @@ async function listThreads(
   const { db, actor, query } = call;
   const [at, id] = startKey(query.cursor);
   const values = { subjectId: subject.id, companyId: actor.companyId, at, id, limit: query.limit + 1 };
-  const page = toPage(await threadsSeenBy[actor.companyType](db, values), query.limit, (row) => [row.createdAt, row.id]);
+  const page = toPage(await threadsSeenBy[actor.companyType](db, values), query.limit, (row) => [
+    row.createdAt,
+    row.id,
+  ]);
   return { ...page, items: await fillThreads(call, page.items), barred: await isBarred(call, subject.supplierId) };
 }
 

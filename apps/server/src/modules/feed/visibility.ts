@@ -54,7 +54,11 @@ export const selectPost = {
   content: prepared((db) => db.select().from(posts).where(openPost).for("update")),
 };
 
-export async function findPost({ db, actor }: MemberWork, id: string, lock: keyof typeof selectPost = "none"): Promise<PostRow> {
+export async function findPost(
+  { db, actor }: MemberWork,
+  id: string,
+  lock: keyof typeof selectPost = "none",
+): Promise<PostRow> {
   const [post] = await selectPost[lock](db, { id });
   return requireVisible(actor, post);
 }

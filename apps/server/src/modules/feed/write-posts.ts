@@ -30,7 +30,10 @@ async function announceUpdate(work: Work, { id, supplierId }: PostRow): Promise<
 
 async function removePost(work: Work, { id, supplierId }: PostRow): Promise<void> {
   const { db } = work;
-  await linkProducts(work, await changePost(work, id, { deleted: true, pinned: false, text: "", media: [], productIds: [] }));
+  await linkProducts(
+    work,
+    await changePost(work, id, { deleted: true, pinned: false, text: "", media: [], productIds: [] }),
+  );
   await attachMedia(work, { holderId: id, urls: [], from: {}, field: "media" });
   await db.delete(threads).where(eq(threads.subjectId, id));
   await db.delete(privateCounts).where(eq(privateCounts.postId, id));
@@ -51,7 +54,14 @@ export const postWriteEndpoints = [
       const post = only(
         await db
           .insert(posts)
-          .values({ ...content, id, supplierId: actor.companyId, authorId: actor.userId, clientId: body.clientId, createdAt: now })
+          .values({
+            ...content,
+            id,
+            supplierId: actor.companyId,
+            authorId: actor.userId,
+            clientId: body.clientId,
+            createdAt: now,
+          })
           .returning(),
       );
       await linkProducts(call, post);
@@ -97,7 +107,11 @@ export const postWriteEndpoints = [
     await db.select({ id: companies.id }).from(companies).where(eq(companies.id, actor.companyId)).for("no key update");
     const { id } = await findPost(call, call.params.id, "counts");
     const displaced = body.pinned
-      ? await db.update(posts).set({ pinned: false }).where(and(eq(posts.supplierId, actor.companyId), sql`${posts.pinned}`)).returning()
+      ? await db
+          .update(posts)
+          .set({ pinned: false })
+          .where(and(eq(posts.supplierId, actor.companyId), sql`${posts.pinned}`))
+          .returning()
       : [];
     for (const post of [...displaced, await changePost(call, id, body)]) {
       await announceUpdate(call, post);

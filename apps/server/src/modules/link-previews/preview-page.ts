@@ -5,7 +5,7 @@ export type Target = { kind: keyof typeof sharedScreens; id: string };
 
 export const stylesheetPath = "/share/preview.css";
 
-// The app's colours and shapes. A file of its own, since the content security policy allows nothing inline.
+// The app's colours and shapes.
 export const stylesheet = `
 body { margin: 0; min-height: 100dvh; display: grid; place-items: center; background: #f8fafc; color: #0f172a;
   font: 500 15px/1.4 system-ui, -apple-system, "Segoe UI", Roboto, sans-serif; }

@@ -247,7 +247,7 @@ test("a pinned post leads the supplier's page, and a muted supplier stays in the
   expect(await chef.call(api.getSupplier, { params: { id: dairy.companyId } })).toMatchObject({ muted: true, following: true });
 
   await rows(page, "post", "brine").getByRole("link", { name: "Alpine Dairy" }).click();
-  await button(page, /^Posts/).click();
+  await page.getByRole("tab", { name: "Posts" }).click();
   await expect(rows(page, "post", "brine")).toContainText("Pinned");
   expect(await top(rows(page, "post", "brine"))).toBeLessThan(await top(rows(page, "post", "A newer post")));
   await shoot(page, "supplier-posts");

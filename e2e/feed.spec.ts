@@ -35,7 +35,7 @@ test("a card has a carousel, a viewer, folded text, safe links and products to o
   const media = [{ ...(await storedPhoto(dairy, "#5b7553")), alt: "A wheel on moss" }, await storedPhoto(dairy, "#8a4f3d", 600, 900)];
   const story = "The herd came down from the high pasture last week, and these are the last wheels of summer milk. ";
   const words = `See alpine.example.com/cave or javascript:alert(1). ${story.repeat(4)}The end.`;
-  await publish(dairy, words, { media, productIds: products.map(({ id }) => id) });
+  const post = await publish(dairy, words, { media, productIds: products.map(({ id }) => id) });
 
   const pictures = gate();
   const reader = await open(chef, "/orders");
@@ -83,6 +83,11 @@ test("a card has a carousel, a viewer, folded text, safe links and products to o
   await rows(reader, "post").getByRole("link", { name: "Cultured butter" }).click();
   await button(reader, /^See alpine/).click();
   await expect(rows(reader, "post", "The end.")).toBeVisible();
+
+  await say(dairy, post, "Orders close at four");
+  await openTab(reader, "Feed");
+  await button(card, "Comments, 1").click();
+  await expect(rows(reader, "comment", "Orders close")).toBeInViewport();
 });
 
 test("New posts never moves the list, and paging shows each post once", async ({ cast, open }) => {
@@ -207,7 +212,7 @@ test("a shared link previews only the supplier, and opens the post after signing
   await page.getByRole("link", { name: "Open in the browser" }).click();
   await signInByCode(page, cast, colleague.email);
   await expect(rows(page, "post", "out of the brine")).toBeVisible();
-  await expect(page).toHaveURL(`/posts/${post.id}`);
+  expect(new URL(page.url()).pathname).toBe(`/posts/${post.id}`);
 });
 
 test("a deleted post says so, and leaves the feed and the device", async ({ cast, open }) => {

@@ -73,13 +73,11 @@ export async function top(locator: Locator) {
 /** Reloads the page behind a switch for its socket, and waits until that is connected. */
 export async function socketSwitch(page: Page) {
   let lines: WebSocketRoute[] = [];
-  let up = true;
+  let outage: ReturnType<typeof gate> | undefined;
   let connected = false;
   const heard: string[] = [];
-  await page.routeWebSocket(/socket\.io/, (line) => {
-    if (!up) {
-      return line.close();
-    }
+  await page.routeWebSocket(/socket\.io/, async (line) => {
+    await outage?.opened;
     lines.push(line);
     line.connectToServer().onMessage((message) => {
       heard.push(String(message));
@@ -92,11 +90,11 @@ export async function socketSwitch(page: Page) {
   return {
     heard,
     async cut() {
-      up = false;
+      outage = gate();
       await Promise.all(lines.map((line) => line.close()));
       lines = [];
     },
-    restore: () => void (up = true),
+    restore: () => outage.open(),
   };
 }
 

@@ -52,7 +52,7 @@ export function forgetPost(id: string): void {
 }
 
 /** Opens Post Detail, which starts from the copy that was tapped. */
-export function openPost(post: Post): void {
+export function openPost(post: Post, at?: "comments"): void {
   setCached(api.getPost, { params: { id: post.id } }, post);
-  router.push(`/posts/${post.id}`);
+  router.push(`/posts/${post.id}${at ? `?at=${at}` : ""}`);
 }

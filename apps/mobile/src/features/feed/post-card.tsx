@@ -57,7 +57,7 @@ export const PostCard = memo(function PostCard({ post, atHome = false }: Props):
           style={styles.tucked}
         />
       ) : null}
-      <PostActions post={post} onComments={handleOpen} />
+      <PostActions post={post} onComments={() => openPost(post, "comments")} />
     </Card>
   );
 });

@@ -25,9 +25,9 @@ import { PostByline } from "./post-byline";
 import { forgetPost, postInLists, shareWithLists } from "./post-cache";
 import { usePostWatch } from "./use-post-watch";
 
-type Props = { id: string; commentId?: string };
+type Props = { id: string; commentId?: string; atComments: boolean };
 
-export function PostScreen({ id, commentId }: Props): ReactElement {
+export function PostScreen({ id, commentId, atComments }: Props): ReactElement {
   const params = { id };
   const query = useApiQuery(api.getPost, { params });
   const { data, error, isFetchedAfterMount } = query;
@@ -64,6 +64,7 @@ export function PostScreen({ id, commentId }: Props): ReactElement {
         place={{ kind: "post", id }}
         supplierName={post.supplier.name}
         commentId={commentId}
+        startAtThreads={atComments}
         onRefresh={query.refetch}
         empty={
           <Text tone="second" style={styles.none}>

@@ -40,6 +40,8 @@ export function Pager({ count, start = 0, onTurn, renderPage }: Props): ReactEle
     <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
       {size ? (
         <ScrollView
+          // A page can be a scroll view too, and this must not take it over.
+          key="pages"
           ref={scroller}
           horizontal
           pagingEnabled

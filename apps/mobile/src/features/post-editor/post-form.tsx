@@ -19,7 +19,7 @@ import { goBack } from "@/src/lib/navigation";
 import { RequestError } from "@/src/lib/request-error";
 import { AttachmentsField } from "./attachments-field";
 import { byField, faultsOf } from "./draft-faults";
-import { isBlank, NEW_POST, saveDraft, savedDraft, useSavedDraft, type PostDraft } from "./post-draft";
+import { isBlank, isStored, NEW_POST, saveDraft, savedDraft, useSavedDraft, type PostDraft } from "./post-draft";
 import { ProductsField } from "./products-field";
 import { publish } from "./publish";
 import { cancelUpload, uploadRest } from "./uploads";
@@ -62,13 +62,14 @@ export function PostForm({ slot, start, onSaved }: Props): ReactElement {
     onError: (error) => {
       // The earlier try went through and that post is gone, so its key can make no other.
       if (error instanceof RequestError && error.code === "post_deleted") {
-        change(() => ({ key: null }));
+        saveDraft(slot, { ...draft, key: null });
       }
     },
   });
   const refusal = save.error instanceof RequestError ? save.error : undefined;
   const existingId = errorBody.safeParse(refusal?.body).data?.existingId;
   const faults = { ...byField(refusal?.fields ?? {}), ...(tried || draft.text.trim() ? faultsOf(draft) : {}) };
+  const mended = refusal?.code === "not_uploaded" && draft.attachments.every(isStored);
   const shownInline = refusal?.status === 422 && Boolean(faults.text ?? faults.media ?? faults.productIds);
 
   useEffect(() => void uploadRest(slot), [slot]);
@@ -76,6 +77,9 @@ export function PostForm({ slot, start, onSaved }: Props): ReactElement {
   function change(patch: (current: PostDraft) => Partial<PostDraft>): void {
     const current = savedDraft(slot) ?? start;
     saveDraft(slot, { ...current, ...patch(current) });
+    if (save.isError) {
+      save.reset();
+    }
   }
 
   function handleSubmit(): void {
@@ -106,16 +110,11 @@ export function PostForm({ slot, start, onSaved }: Props): ReactElement {
     }
   }
 
-  function handleKeepAsNew(): void {
-    change(() => ({ key: null }));
-    save.reset();
-  }
-
   return (
     <Page
       footer={
         <>
-          <WriteError error={shownInline || existingId ? null : save.error} onRetry={handleSubmit} />
+          <WriteError error={shownInline || mended || existingId ? null : save.error} onRetry={handleSubmit} />
           <FormActions
             submitLabel={wording.submit}
             busyLabel={wording.busy}
@@ -172,7 +171,7 @@ export function PostForm({ slot, start, onSaved }: Props): ReactElement {
         confirmLabel="Edit that post"
         cancelLabel="Keep as a new draft"
         onConfirm={handleEditExisting}
-        onCancel={handleKeepAsNew}
+        onCancel={() => change(() => ({ key: null }))}
       />
     </Page>
   );

@@ -41,7 +41,7 @@ export function CommentBody(props: Props): ReactElement {
                 {companyName}
               </Text>
               <Text variant="small" tone="faint" numberOfLines={1} style={styles.when}>
-                {companyName ? ` · ${when}` : when}
+                {companyName ? `\u00a0· ${when}` : when}
               </Text>
             </View>
           </View>

@@ -1,6 +1,6 @@
 import type { Comment, Thread } from "@larder/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { keyboardBehaviour, PageFooter } from "@/components/ui/page";
@@ -12,6 +12,7 @@ import { Composer } from "./composer";
 import type { Place } from "./place";
 import { ThreadRowView } from "./thread-row-view";
 import { threadRows, type ThreadRow } from "./thread-rows";
+import { useReveal } from "./use-reveal";
 import { useUnsent } from "./use-unsent";
 
 type Props = {
@@ -23,6 +24,8 @@ type Props = {
   barred: boolean;
   /** The comment to scroll to and mark. */
   markedId?: string;
+  /** Scrolls past a tall lead once the threads are there. */
+  startAtThreads?: boolean;
   /** What scrolls above the threads. */
   lead: ReactNode;
   /** What scrolls below them, given whether there are none. */
@@ -37,7 +40,8 @@ type Row = ThreadRow | typeof leadRow;
 
 /** Threads in a recycling list, over the composer. */
 export function Conversation(props: Props): ReactElement {
-  const { place, supplierName, threads, only, barred, markedId, lead, renderEnd, onEndReached, onRefresh } = props;
+  const { place, supplierName, threads, only, barred, markedId, startAtThreads } = props;
+  const { lead, renderEnd, onEndReached, onRefresh } = props;
   const slot = only?.id ?? place.id;
   const list = useRef<FlashListRef<Row>>(null);
   const input = useRef<TextInput>(null);
@@ -46,17 +50,8 @@ export function Conversation(props: Props): ReactElement {
   const unsent = useUnsent(place, threads, only);
   const rows = useMemo(() => [leadRow, ...threadRows(threads, unsent)], [threads, unsent]);
 
-  const [measured, setMeasured] = useState(false);
   const [sentKey, setSentKey] = useState<string>();
-  const wanted = sentKey ?? markedId;
-  const reached = useRef<string>(undefined);
-  useEffect(() => {
-    const index = rows.findIndex(({ key }) => key === wanted);
-    if (measured && index > 0 && reached.current !== wanted) {
-      reached.current = wanted;
-      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    }
-  }, [rows, wanted, measured]);
+  const handleLoad = useReveal(list, rows, sentKey ?? markedId, startAtThreads);
 
   function handleAim(aim: Aim): void {
     changeCommentDraft(slot, { aim });
@@ -87,7 +82,7 @@ export function Conversation(props: Props): ReactElement {
         renderItem={renderRow}
         {...keyboardBehaviour}
         {...pull}
-        onLoad={() => setMeasured(true)}
+        onLoad={handleLoad}
         onEndReached={onEndReached}
         onEndReachedThreshold={0.6}
         contentContainerStyle={styles.content}

@@ -39,6 +39,7 @@ export function GrowingInput({ label, invalid, ...input }: Props): ReactElement 
 const styles = StyleSheet.create({
   box: {
     flex: 1,
+    overflow: "hidden",
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.borderField,

@@ -18,11 +18,10 @@ export function NeedsReplyLink(): ReactElement {
   return (
     <Card
       padding={12}
-      spokenLabel={`Needs reply: ${detail}`}
       onPress={() => router.push("/needs-reply")}
       style={styles.card}
     >
-      <View style={[styles.tile, { backgroundColor: hue.wash, borderColor: hue.border }]}>
+      <View aria-hidden style={[styles.tile, { backgroundColor: hue.wash, borderColor: hue.border }]}>
         {count ? (
           <Text variant="leadBold" tone="amber" maxFontSizeMultiplier={1.2}>
             {shown}

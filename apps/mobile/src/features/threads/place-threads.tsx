@@ -13,6 +13,7 @@ type Props = {
   supplierName: string;
   /** Opens on this comment or reply, whose thread comes first however old it is. */
   commentId?: string;
+  startAtThreads?: boolean;
   empty: ReactElement;
   onRefresh: () => Promise<unknown>;
   /** The post or product, above its threads. */
@@ -23,7 +24,8 @@ type Props = {
 const live = { refetchOnWindowFocus: false };
 
 /** A whole page: a post or product, all its threads, and the composer. */
-export function PlaceThreads({ place, supplierName, commentId, empty, onRefresh, children }: Props): ReactElement {
+export function PlaceThreads(props: Props): ReactElement {
+  const { place, supplierName, commentId, startAtThreads, empty, onRefresh, children } = props;
   const query = useApiPages(routesOf[place.kind].list, { params: { id: place.id } }, live);
   const linked = useApiQuery(
     api.getThread,
@@ -53,6 +55,7 @@ export function PlaceThreads({ place, supplierName, commentId, empty, onRefresh,
       threads={threads}
       barred={pages?.[0]?.barred ?? false}
       markedId={linked.isLoading ? undefined : commentId}
+      startAtThreads={startAtThreads}
       lead={
         <>
           {children}

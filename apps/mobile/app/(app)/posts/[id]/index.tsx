@@ -3,6 +3,6 @@ import type { ReactElement } from "react";
 import { PostScreen } from "@/src/features/feed";
 
 export default function PostRoute(): ReactElement {
-  const { id, comment } = useLocalSearchParams<{ id: string; comment?: string }>();
-  return <PostScreen key={id} id={id} commentId={comment} />;
+  const { id, comment, at } = useLocalSearchParams<{ id: string; comment?: string; at?: string }>();
+  return <PostScreen key={id} id={id} commentId={comment} atComments={at === "comments"} />;
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } f
 import { colors, radii, shadows, space } from "@/src/lib/theme";
 import { Button } from "./button";
 import { FormActions } from "./form-actions";
+import { useCoverSheet } from "./modal-cover";
 import { Text } from "./text";
 import { WriteError } from "./write-error";
 
@@ -36,6 +37,7 @@ export function ConfirmDialog(props: Props): ReactElement {
     error,
     children,
   } = props;
+  useCoverSheet(visible);
   return (
     <Modal
       visible={visible}

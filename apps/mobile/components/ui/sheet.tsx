@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, space } from "@/src/lib/theme";
 import { IconButton } from "./icon-button";
+import { CoverContext } from "./modal-cover";
 import { Page } from "./page";
 import { Text } from "./text";
 
@@ -25,12 +26,14 @@ const PAGE_SHEET_GAP = 10;
 
 /** The platform's page sheet, with 20 between its children. Render a sheet or dialog that it opens inside it. */
 export function Sheet({ visible, onClose, title, subtitle, children, footer, scroll = true }: Props): ReactElement {
+  const [covered, setCovered] = useState(false);
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > sizes.column && isWeb;
   return (
     <Modal
       visible={visible}
       aria-label={title}
+      aria-hidden={isWeb && covered}
       onRequestClose={onClose}
       transparent={isWeb}
       animationType={isWeb ? "none" : "slide"}
@@ -63,16 +66,18 @@ export function Sheet({ visible, onClose, title, subtitle, children, footer, scr
               ) : null}
             </View>
           </View>
-          {scroll ? (
-            <Page footer={footer} contentStyle={styles.body}>
-              {children}
-            </Page>
-          ) : (
-            <View style={styles.fill}>
-              {children}
-              {footer}
-            </View>
-          )}
+          <CoverContext value={setCovered}>
+            {scroll ? (
+              <Page footer={footer} contentStyle={styles.body}>
+                {children}
+              </Page>
+            ) : (
+              <View style={styles.fill}>
+                {children}
+                {footer}
+              </View>
+            )}
+          </CoverContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -48,7 +48,7 @@ export function Conversation(props: Props): ReactElement {
   const pull = usePullToRefresh(onRefresh);
   const [menuFor, setMenuFor] = useState<Comment | null>(null);
   const unsent = useUnsent(place, threads, only);
-  const rows = useMemo(() => [leadRow, ...threadRows(threads, unsent)], [threads, unsent]);
+  const rows = useMemo(() => [leadRow, ...threadRows(threads, unsent, markedId)], [threads, unsent, markedId]);
 
   const [sentKey, setSentKey] = useState<string>();
   const handleLoad = useReveal(list, rows, sentKey ?? markedId, startAtThreads);

@@ -59,17 +59,20 @@ export function confirmedKeys(threads: Thread[], userId: string): Set<string> {
   return new Set(own.flatMap(({ clientId }) => clientId ?? []));
 }
 
-/** The rows of some threads, each thread once. An unsent comment ends its thread, or leads the list if it has none. */
-export function threadRows(threads: Thread[], unsent: Outgoing[]): ThreadRow[] {
+/**
+ * The rows of some threads, each thread once. An unsent comment ends its thread. One that has none goes where new
+ * threads do: first, or under the thread that holds the marked comment when that leads the list.
+ */
+export function threadRows(threads: Thread[], unsent: Outgoing[], markedId?: string): ThreadRow[] {
   const shown = new Map<string, Thread>();
   for (const thread of threads) {
     if (!shown.has(thread.id) && !isEmptied(thread)) {
       shown.set(thread.id, thread);
     }
   }
+  const cards = [...shown.values()].map((thread) => cardOf(thread, unsent));
   const alone = unsent.filter(({ aim }) => !shown.has(aim?.threadId ?? "")).reverse();
-  return [
-    ...alone.flatMap((outgoing) => asCard([{ type: "outgoing", outgoing }], outgoing.private)),
-    ...[...shown.values()].flatMap((thread) => cardOf(thread, unsent)),
-  ];
+  const top = cards[0]?.some(({ key }) => key === markedId) ? 1 : 0;
+  cards.splice(top, 0, ...alone.map((outgoing) => asCard([{ type: "outgoing", outgoing }], outgoing.private)));
+  return cards.flat();
 }

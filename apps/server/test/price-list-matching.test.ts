@@ -74,6 +74,15 @@ test("an unlisted product returns only when the file is the whole catalog", asyn
   expect((await tryFile("Name;Price\nBrie;9", { catalog, unlistMissing: true })).changes).toEqual([{ active: true }]);
 });
 
+test("thousands of namesakes are told apart by their packs", async () => {
+  const catalog = Array.from({ length: 5_000 }, (_, at) => product("Bolt", { packSize: at + 1 }));
+  const { steps } = await tryFile(
+    ["Name;Pack;Price", ...catalog.map(({ packSize }) => `Bolt;${packSize};9`)].join("\n"),
+    { catalog },
+  );
+  expect(steps.map((step) => step.outcome)).toEqual(catalog.map(() => "unchanged"));
+});
+
 test("whatever was imported before, the same file again changes nothing", async () => {
   const row = fc.tuple(
     fc.constantFrom("", "", "A1", "a1", "B2", "007", "7"),

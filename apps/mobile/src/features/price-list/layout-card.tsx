@@ -6,10 +6,12 @@ import {
   type PriceListPreview,
 } from "@larder/contract";
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Choice } from "@/components/ui/choice";
 import { Text } from "@/components/ui/text";
+import { space } from "@/src/lib/theme";
 
 type Props = { preview: PriceListPreview; disabled: boolean; onChange: (layout: Partial<PriceListLayout>) => void };
 
@@ -43,7 +45,27 @@ export function LayoutCard({ preview, disabled, onChange }: Props): ReactElement
   });
 
   return (
-    <Card title="Columns" gap={12}>
+    <Card padding={12} gap={12}>
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text role="heading" aria-level={2} variant="bold">
+            Columns
+          </Text>
+          {open ? null : (
+            <Text
+              variant="small"
+              tone="second"
+            >{`${headerRow ? `Header in row ${headerRow}` : "No header"}. ${summary.join(", ")}.`}</Text>
+          )}
+        </View>
+        <Button
+          label={open ? "Hide" : "Change"}
+          spokenLabel={open ? "Hide columns" : "Change columns"}
+          variant="wash"
+          size="sm"
+          onPress={() => setOpen(!open)}
+        />
+      </View>
       {sheetNames.length > 1 ? (
         <Choice
           label="Sheet"
@@ -89,15 +111,12 @@ export function LayoutCard({ preview, disabled, onChange }: Props): ReactElement
               />
             ))}
         </>
-      ) : (
-        <Text tone="second">{`${headerRow ? `Header in row ${headerRow}` : "No header"}. ${summary.join(", ")}.`}</Text>
-      )}
-      <Button
-        label={open ? "Hide columns" : "Change columns"}
-        variant="wash"
-        size="sm"
-        onPress={() => setOpen(!open)}
-      />
+      ) : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", alignItems: "center", gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

@@ -66,7 +66,7 @@ export function ReviewStep({ preview, onPreview, onImported, onStartOver }: Prop
         <Button label="Change file" variant="plain" size="sm" disabled={busy} onPress={onStartOver} />
       </BackRow>
       <PageHeading overline={preview.fileName} title="Check the changes" detail="Nothing is saved until you import." />
-      <LayoutCard preview={preview} disabled={busy} onChange={changeLayout} />
+
       {preview.questions.map((question) => (
         <NumberQuestionCard
           key={question.column}
@@ -77,6 +77,7 @@ export function ReviewStep({ preview, onPreview, onImported, onStartOver }: Prop
           }
         />
       ))}
+      <LayoutCard preview={preview} disabled={busy} onChange={changeLayout} />
       {plan && (plan.counts.missing > 0 || layout.unlistMissing) ? (
         <Card padding={12}>
           <SwitchRow

@@ -6,7 +6,7 @@ export const groupNames: Record<PriceListGroup, string> = {
   new: "New",
   changed: "Changed",
   unchanged: "Unchanged",
-  skipped: "Headings and notes",
+  skipped: "Skipped",
   missing: "Not in file",
 };
 

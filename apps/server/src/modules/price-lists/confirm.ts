@@ -1,6 +1,6 @@
 import { api, type PriceListResult } from "@larder/contract";
 import { eq, sql } from "drizzle-orm";
-import { priceLists } from "../../db/schema";
+import { priceLists, products, searchEntries, searchWords } from "../../db/schema";
 import { endpoint, type Actor } from "../../platform/endpoint";
 import { conflict, type Refusal } from "../../platform/errors";
 import { emit, userRoom } from "../../platform/live";
@@ -9,6 +9,8 @@ import { saveProducts, type ProductChange } from "../catalog";
 import { assess } from "./assess";
 import { countGroups, fingerprintOf } from "./plan";
 import { loadCatalog, loadList } from "./stored";
+
+const bulkLoad = 500;
 
 type Confirmation = { id: string; fingerprint: string; onProgress: (fraction: number) => void };
 
@@ -48,13 +50,18 @@ async function importList(
 
 export const confirmEndpoint = endpoint(
   api.confirmPriceList,
-  (call) => {
+  async (call) => {
     const { actor, params, body } = call;
     // Sent through the work outside the transaction, which does not hold events back until the commit.
     function onProgress(fraction: number): void {
       emit(call, [userRoom(actor.userId)], "price-list:progress", { id: params.id, fraction });
     }
-    return call.transact((work) => importList(work, actor, { ...params, ...body, onProgress }));
+    const result = await call.transact((work) => importList(work, actor, { ...params, ...body, onProgress }));
+    if (result.added >= bulkLoad) {
+      // Plans made for a small catalog would otherwise stay in use, and make the first searches slow.
+      await call.db.execute(sql`analyze (skip_locked) ${products}, ${searchEntries}, ${searchWords}`);
+    }
+    return result;
   },
   { inTransaction: false },
 );

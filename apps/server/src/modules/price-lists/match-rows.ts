@@ -26,9 +26,32 @@ export function lostZeros(written: string | null | undefined, known: string | nu
   return Boolean(written && known && /^0+$/.test(known.slice(0, -written.length)) && known.endsWith(written));
 }
 
-function holdsSamePack(stated: Stated, product: Listed): boolean {
-  const { unit = product.unit, packSize = product.packSize } = stated;
-  return packKey({ unit, packSize }) === packKey(product);
+/** A name with as much of a pack as `stated` gives. A row and a product that share this key are namesakes. */
+function likeness(stated: Stated, { name, unit = "", packSize = 1 }: Stated): string {
+  const pack = { unit: stated.unit === undefined ? "" : unit, packSize: stated.packSize === undefined ? 1 : packSize };
+  return `${shapeOf(stated)}\n${nameKey(name)}\n${packKey(pack)}`;
+}
+
+function shapeOf({ unit, packSize }: Stated): string {
+  return `${unit === undefined}/${packSize === undefined}`;
+}
+
+/** Finds a row's namesakes without a search, however many products share a name. */
+function namesakeFinder(
+  products: Listed[],
+  codeOf: (product: Listed) => string,
+): (stated: Stated, code: string) => Listed[] {
+  const indexes = new Map<string, Map<string, Listed[]>>();
+  return (stated, code) => {
+    const index =
+      indexes.get(shapeOf(stated)) ?? groupBy(products, (each) => `${likeness(stated, each)}\n${codeOf(each)}`);
+    indexes.set(shapeOf(stated), index);
+    return index.get(`${likeness(stated, stated)}\n${code}`) ?? [];
+  };
+}
+
+function withoutZeros(sku: string | null | undefined): string {
+  return skuKey(sku).replace(/^0+(?=.)/, "");
 }
 
 function narrow(products: Listed[], preferred: (product: Listed) => boolean): Listed[] {
@@ -43,54 +66,60 @@ export function matchRows(
   rows: FileRow[],
   catalog: Listed[],
 ): { matches: Map<FileRow, Match>; mentioned: Set<Listed> } {
-  const bySku = groupBy(catalog, (product) => skuKey(product.sku));
-  const byName = groupBy(catalog, (product) => nameKey(product.name));
   const matches = new Map<FileRow, Match>();
-  const claims = new Map<Listed, FileRow[]>();
+  const mentioned = new Set<Listed>();
+  const unmentioned = (): Listed[] => catalog.filter((product) => !mentioned.has(product));
 
-  function assign(row: FileRow, candidates: Listed[], what: string): void {
+  /** Gives rows that say the same of their identity the one candidate that fits best. */
+  function assign(group: FileRow[], candidates: Listed[], what: string): void {
+    const sku = group[0]?.stated.sku ?? null;
     const closest = narrow(
       narrow(candidates, (each) => each.active),
-      (each) => each.sku === (row.stated.sku ?? null),
+      (each) => each.sku === sku,
     );
     const refusal = `${closest.length} of your products have this ${what}. Give each a SKU of its own.`;
-    matches.set(row, closest.length > 1 ? { refusal } : { product: closest[0] });
-    closest.forEach((product) => claims.get(product)?.push(row) ?? claims.set(product, [row]));
-  }
-  function namesakes({ stated }: FileRow, taken: Set<Listed>): Listed[] {
-    return (byName.get(nameKey(stated.name)) ?? []).filter((each) => !taken.has(each) && holdsSamePack(stated, each));
+    group.forEach((row) => matches.set(row, closest.length > 1 ? { refusal } : { product: closest[0] }));
+    closest.forEach((product) => mentioned.add(product));
   }
 
   const productRows = rows.filter((row) => !row.skip && (row.stated.sku || row.stated.name));
-  const coded = productRows.filter((row) => row.stated.sku);
-  for (const row of coded) {
-    const sharing = bySku.get(skuKey(row.stated.sku));
-    if (sharing) {
-      assign(row, sharing, "SKU");
+  const coded = groupBy(
+    productRows.filter((row) => row.stated.sku),
+    (row) => skuKey(row.stated.sku),
+  );
+  const bySku = groupBy(catalog, (product) => skuKey(product.sku));
+  coded.forEach((group, sku) => assign(group, bySku.get(sku) ?? [], "SKU"));
+
+  const uncoded = productRows.filter((row) => !row.stated.sku);
+  const namesakes = namesakeFinder(unmentioned(), () => "");
+  for (const group of groupBy(uncoded, ({ stated }) => likeness(stated, stated)).values()) {
+    assign(group, namesakes(group[0]?.stated ?? {}, ""), "name and pack");
+  }
+
+  const adoptable = namesakeFinder(unmentioned(), (product) => withoutZeros(product.sku));
+  for (const [sku, group] of coded) {
+    const stated = group[0]?.stated ?? {};
+    const product = bySku.has(sku)
+      ? undefined
+      : (adoptable(stated, withoutZeros(sku)).shift() ?? adoptable(stated, "").shift());
+    if (product && !mentioned.has(product)) {
+      assign(group, [product], "name and pack");
     }
   }
-  const takenBySku = new Set(claims.keys());
-  const uncoded = productRows.filter((row) => !row.stated.sku);
-  uncoded.forEach((row) => assign(row, namesakes(row, takenBySku), "name and pack"));
-  const taken = new Set(claims.keys());
-  for (const row of coded.filter((each) => !matches.has(each))) {
-    const adoptable = namesakes(row, taken).filter((each) => !each.sku || lostZeros(row.stated.sku, each.sku));
-    assign(row, adoptable.slice(0, 1), "name and pack");
-    adoptable.slice(0, 1).forEach((product) => taken.add(product));
-  }
 
-  const sameName = (row: FileRow): string => `${nameKey(row.stated.name)}\n${packKey(packOf(row.stated))}`;
-  claims.forEach((group) => refuseRepeats(group, "mean the same product", matches));
-  groupBy(uncoded, sameName).forEach((group) => refuseRepeats(group, "have the same name and pack", matches));
-  groupBy(coded, (row) => skuKey(row.stated.sku)).forEach((group) =>
-    refuseRepeats(group, "have the same SKU", matches),
+  const matched = productRows.filter((row) => matches.get(row)?.product);
+  const sameName = ({ stated }: FileRow): string => `${nameKey(stated.name)}\n${packKey(packOf(stated))}`;
+  groupBy(matched, (row) => matches.get(row)?.product?.id ?? "").forEach((group) =>
+    refuseRepeats(group, "mean the same product", matches),
   );
+  groupBy(uncoded, sameName).forEach((group) => refuseRepeats(group, "have the same name and pack", matches));
+  coded.forEach((group) => refuseRepeats(group, "have the same SKU", matches));
 
-  const unread = rows.filter((row) => row.skip ?? row.refusal).map((row) => nameKey(row.title));
-  return {
-    matches,
-    mentioned: new Set([...claims.keys(), ...[...new Set(unread)].flatMap((name) => byName.get(name) ?? [])]),
-  };
+  const unread = new Set(
+    rows.filter((row) => row.skip ?? row.refusal).map((row) => nameKey(row.stated.name ?? row.title)),
+  );
+  catalog.filter((product) => unread.has(nameKey(product.name))).forEach((product) => mentioned.add(product));
+  return { matches, mentioned };
 }
 
 /** Rows that disagree about one product are all refused. Of rows that agree in everything, the first stands. */

@@ -4,6 +4,8 @@ import { cellText, filledCells, type SheetRow } from "./sheet";
 /** A row that is no product. A heading gives its `category` to the rows below. */
 export type Aside = { note: string; category?: string };
 
+const longestHeading = 70;
+const note: Aside = { note: "A note, not a product." };
 const totalWord = /^((grand |sub ?)?total|totale|totaal|summe|gesamt|gesamtsumme|razem|sum):?$/;
 
 function isCapitals(text: string): boolean {
@@ -58,17 +60,15 @@ export function asideFinder(
       return { note: "A divider." };
     }
     const lone = loneText(row);
-    if (!lone || !looksLikeHeading(lone.text, lone.column)) {
+    if (lone && lone.text.length > longestHeading && lone.column !== columns.name) {
+      return note;
+    }
+    if (!lone || lone.text.length > longestHeading || !looksLikeHeading(lone.text, lone.column)) {
       return undefined;
     }
     const category = categoryOf(lone.text);
-    if (
-      row.number > lastFull ||
-      category.length > 60 ||
-      !/\p{L}/u.test(category) ||
-      /^(pag\w*|seite)\.? \d/i.test(category)
-    ) {
-      return { note: "A note, not a product." };
+    if (row.number > lastFull || !/\p{L}/u.test(category) || /^(pag\w*|seite)\.? \d/i.test(category)) {
+      return note;
     }
     return { category, note: `A heading. Rows below it that name no category go in ${category}.` };
   };

@@ -82,5 +82,5 @@ function holdsCodes(body: SheetRow[], column: number): boolean {
     .slice(0, 200)
     .map((row) => cellText(row.cells[column]))
     .filter(Boolean);
-  return texts.filter((text) => /^\S*\d\S*$/.test(text)).length > texts.length / 2;
+  return texts.filter((text) => /\d/.test(text) && !text.includes(" ")).length > texts.length / 2;
 }

@@ -39,7 +39,7 @@ function groundAt(turn: number): string {
 }
 
 export function productPicture(icon: string, turn: number): Promise<Buffer> {
-  const scene = `<circle cx="400" cy="380" r="400" fill="url(#light)"/>${standing(icon, 400, 390, 400)}`;
+  const scene = `<circle cx="400" cy="380" r="400" fill="url(#light)"/>${standing(icon, 400, 385, 460)}`;
   return render(800, 800, groundAt(turn), scene);
 }
 

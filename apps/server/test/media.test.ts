@@ -62,6 +62,11 @@ describe("pictures", () => {
     expect(await sharp(await download(body.url)).metadata()).toMatchObject({ width: 50, height: 20, hasAlpha: true });
   });
 
+  test.each(["webp", "avif", "gif"])("a %s picture is accepted", async (format) => {
+    const { body } = await send(await plainImage().toFormat(format).toBuffer());
+    expect(body).toMatchObject({ kind: "image", width: 40, height: 30 });
+  });
+
   test.each(["b-w", "cmyk", "rgb16"])("a %s picture keeps its tone", async (space) => {
     const grey = sharp({ create: { width: 8, height: 8, channels: 3, background: "#808080" } }).toColourspace(space);
     const { body } = await send(await grey.toFormat(space === "rgb16" ? "png" : "jpeg").toBuffer());

@@ -1,17 +1,6 @@
 import path from "node:path";
 import { limits, type StoredMedia } from "@larder/contract";
-import {
-  Conversion,
-  EncodedPacketSink,
-  type InputTrack,
-  FilePathSource,
-  FilePathTarget,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-} from "mediabunny";
+import { Conversion, FilePathSource, FilePathTarget, Input, MP4, Mp4OutputFormat, Output, QTFF } from "mediabunny";
 import { invalid, Refusal } from "../../platform/errors";
 
 /** H.264 Baseline, Main and High. The 10-bit and 4:2:2 profiles play on few phones. */

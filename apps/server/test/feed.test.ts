@@ -98,3 +98,15 @@ test("2,500 followers, more than one batch, are each notified once", async () =>
     count: 2_500,
   });
 });
+
+test("closed suppliers' newer posts neither show nor hide older ones", async () => {
+  const { dairy, chef, post } = await feedScene(server);
+  for (let index = 0; index < 3; index++) {
+    const closing = await server.supplier();
+    await follow(chef, closing);
+    await publish(closing);
+    await server.newWork().db.execute(sql`update companies set closed_at = now() where id = ${closing.companyId}`);
+  }
+  await follow(chef, dairy);
+  expect(ids(await chef.all(api.getFeed, { query: { limit: 1 } }))).toEqual([post.id]);
+});

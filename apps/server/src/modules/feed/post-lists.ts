@@ -13,28 +13,34 @@ type Listing = MemberWork & { query: { cursor?: string; limit: number } };
 type Key = { id: string; created_at: string };
 
 /** One supplier's newest posts below a bound, read from the index alone. */
-function newestOf(supplierId: SQL | string, bound: SQL, limit: SQL | number): SQL {
+function newestOf(supplierId: SQL | string, bound: SQL, limit: SQL | number, since = sql`'-infinity'`): SQL {
   return sql`select id, created_at from posts
-    where supplier_id = ${supplierId} and not deleted and (created_at, id) < ${bound}
+    where supplier_id = ${supplierId} and not deleted and (created_at, id) < ${bound} and created_at >= ${since}
     order by created_at desc, id desc limit ${limit}`;
 }
 
 /**
  * A page of n posts comes from the n followed suppliers whose next post is newest, so only those are read in depth.
- * The cost follows the number of follows, never the number of posts.
+ * Nor can it reach further back than the next posts of any n suppliers. That horizon ends each look into the index
+ * after a few entries, so the cost follows the number of follows, never the number of posts.
  */
 function newestFollowed(customerId: string, bound: SQL, limit: number): SQL {
-  return sql`select post.id, post.created_at
-    from (
-      select supplier_id from (
-        select follows.supplier_id, head.id, head.created_at
-        from follows, lateral (${newestOf(sql`follows.supplier_id`, bound, sql`1`)}) head
-        where follows.customer_company_id = ${customerId}
-        order by head.created_at desc, head.id desc offset 0
-      ) heads
+  const since = sql`(select at from horizon)`;
+  function nextPosts(from?: SQL): SQL {
+    return sql`select follows.supplier_id, head.id, head.created_at
+      from follows, lateral (${newestOf(sql`follows.supplier_id`, bound, sql`1`, from)}) head
+      where follows.customer_company_id = ${customerId}`;
+  }
+  return sql`with horizon as materialized (
+      select case when count(*) = ${limit} then min(created_at) else '-infinity' end as at
+      from (${nextPosts()} and ${isOpen(sql`follows.supplier_id`)} limit ${limit}) sample
+    ), leaders as (
+      select supplier_id from (${nextPosts(since)} order by head.created_at desc, head.id desc offset 0) heads
       where ${isOpen(sql`heads.supplier_id`)}
       order by created_at desc, id desc limit ${limit}
-    ) leading_suppliers, lateral (${newestOf(sql`leading_suppliers.supplier_id`, bound, limit)}) post
+    )
+    select post.id, post.created_at
+    from leaders, lateral (${newestOf(sql`leaders.supplier_id`, bound, limit, since)}) post
     order by post.created_at desc, post.id desc limit ${limit}`;
 }
 

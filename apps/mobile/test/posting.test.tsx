@@ -5,9 +5,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import * as Linking from "expo-linking";
 import { createVideoPlayer } from "expo-video";
-import { Share } from "react-native";
+import { Linking, Share } from "react-native";
 import { fileForm } from "../../../e2e/support/server";
 import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
 
@@ -16,7 +15,10 @@ jest.mock("expo-image-picker", () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
-jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
 jest.mock("expo-file-system", () => ({ File: jest.fn(), UploadType: { MULTIPART: 1 } }));
 
 const picture = path.join(__dirname, "../assets/logo.png");
@@ -106,7 +108,9 @@ test("a file that the system has cleared is named, and nothing is published with
 
 test("a video is asked for as H.264, checked against the limits, and sent with its still", async () => {
   const release = jest.fn();
-  jest.mocked(createVideoPlayer).mockReturnValue({ replaceAsync: async () => {}, generateThumbnailsAsync: async () => [{}], release });
+  jest
+    .mocked(createVideoPlayer)
+    .mockReturnValue({ replaceAsync: async () => {}, generateThumbnailsAsync: async () => [{}], release });
   const dairy = await cast.supplier();
   await openApp(dairy, "/posts/new");
 
@@ -148,7 +152,9 @@ test("Share hands a text link to the system's sheet", async () => {
   const post = await dairy.call(api.createPost, { body: { text: "Only for the signed-in" } });
   await openApp(dairy, "/feed");
   await press("Share");
-  expect(share).toHaveBeenCalledWith({ message: `A post by Alpine Dairy on Larder\n${cast.url}${sharePath("post", post.id)}` });
+  expect(share).toHaveBeenCalledWith({
+    message: `A post by Alpine Dairy on Larder\n${cast.url}${sharePath("post", post.id)}`,
+  });
 });
 
 test("the shared page's link for the app opens the post, after signing in", async () => {
@@ -159,10 +165,13 @@ test("the shared page's link for the app opens the post, after signing in", asyn
   const [link] = /larder:[^"]+/.exec(preview);
   expect(link).toBe(`${require("../app.json").expo.scheme}://posts/${post.id}`);
 
-  await openApp(null, link);
+  // Launched as the system does it: the router asks Expo on iOS and React Native on Android.
+  jest.spyOn(jest.requireMock("expo-linking"), "getLinkingURL").mockReturnValue(link);
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+  const app = await openApp(null, null);
   await signInByCode(chef.email);
   await screen.findByText("Opened by its link");
-  expect(screen).toHavePathname(`/posts/${post.id}`);
+  expect(app.getPathname()).toBe(`/posts/${post.id}`);
 
   await act(() => dairy.call(api.addComment, { params: { id: post.id }, body: { text: "Ask away" } }));
   await press(/^Reply to/);

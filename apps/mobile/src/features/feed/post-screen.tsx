@@ -7,9 +7,10 @@ import { BackRow } from "@/components/ui/back-row";
 import { Card } from "@/components/ui/card";
 import { LinkedText } from "@/components/ui/linked-text";
 import { Page } from "@/components/ui/page";
-import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import { Empty } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
+import { WaitingPage } from "@/components/ui/waiting-page";
 import { CartButton } from "@/src/features/cart";
 import { MediaCarousel } from "@/src/features/media";
 import { useActing } from "@/src/features/session";
@@ -48,12 +49,7 @@ export function PostScreen({ id, commentId, atComments }: Props): ReactElement {
     return <MissingPost id={id} deleted={error.code === "post_deleted"} />;
   }
   if (!post) {
-    return (
-      <Page>
-        <BackRow />
-        <QueryPlaceholder what="the post" query={query} />
-      </Page>
-    );
+    return <WaitingPage what="the post" query={query} />;
   }
   return (
     <>

@@ -21,6 +21,7 @@ export function useLivePosts(): void {
 
   useLiveEvent("post:deleted", ({ id }) => {
     forgetPost(id);
+    void invalidateWhere(api.getThread, {});
     void invalidateWhere(api.getPost, { params: { id } });
   });
 }

@@ -1,9 +1,7 @@
 import { api } from "@larder/contract";
 import { Redirect, router } from "expo-router";
 import type { ReactElement } from "react";
-import { BackRow } from "@/components/ui/back-row";
-import { Page } from "@/components/ui/page";
-import { QueryPlaceholder } from "@/components/ui/states";
+import { WaitingPage } from "@/components/ui/waiting-page";
 import { useActing } from "@/src/features/session";
 import { goBack } from "@/src/lib/navigation";
 import { useApiQuery } from "@/src/lib/use-api";
@@ -23,12 +21,7 @@ export function EditPostScreen({ id }: { id: string }): ReactElement {
     return <Redirect href={`/posts/${id}`} />;
   }
   if (!query.data) {
-    return (
-      <Page>
-        <BackRow />
-        <QueryPlaceholder what="the post" query={query} />
-      </Page>
-    );
+    return <WaitingPage what="the post" query={query} />;
   }
   return <PostForm slot={id} start={draftOf(query.data)} onSaved={() => goBack()} />;
 }

@@ -42,11 +42,7 @@ export function NeedsReplyScreen(): ReactElement {
                 onPress={() => router.push("/barred-customers")}
               />
             </BackRow>
-            <PageHeading
-              overline={company.name}
-              title="Needs reply"
-              detail="Shared with your team. Whoever has waited longest is first."
-            />
+            <PageHeading overline={company.name} title="Needs reply" detail="Shared with your team, oldest first." />
           </>
         }
         empty={

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { BackRow } from "@/components/ui/back-row";
 import { Card } from "@/components/ui/card";
-import { Page } from "@/components/ui/page";
 import { PageHeading } from "@/components/ui/page-heading";
-import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import { Empty } from "@/components/ui/states";
+import { WaitingPage } from "@/components/ui/waiting-page";
 import { useActing } from "@/src/features/session";
 import { useApiQuery } from "@/src/lib/use-api";
 import type { Place } from "./place";
@@ -20,12 +20,7 @@ export function QuestionsScreen({ productId }: { productId: string }): ReactElem
   const place: Place = { kind: "product", id: productId };
 
   if (!product) {
-    return (
-      <Page>
-        <BackRow />
-        <QueryPlaceholder what="the product" query={query} />
-      </Page>
-    );
+    return <WaitingPage what="the product" query={query} />;
   }
   return (
     <PlaceThreads

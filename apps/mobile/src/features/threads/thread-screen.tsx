@@ -5,7 +5,8 @@ import { BackRow } from "@/components/ui/back-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Page } from "@/components/ui/page";
-import { Empty, QueryPlaceholder } from "@/components/ui/states";
+import { Empty } from "@/components/ui/states";
+import { WaitingPage } from "@/components/ui/waiting-page";
 import { useActing } from "@/src/features/session";
 import { hasStatus } from "@/src/lib/request-error";
 import { useApiQuery } from "@/src/lib/use-api";
@@ -37,12 +38,7 @@ export function ThreadScreen({ id, commentId }: Props): ReactElement {
     );
   }
   if (!thread) {
-    return (
-      <Page>
-        <BackRow />
-        <QueryPlaceholder what="the thread" query={query} />
-      </Page>
-    );
+    return <WaitingPage what="the thread" query={query} />;
   }
   return (
     <Conversation

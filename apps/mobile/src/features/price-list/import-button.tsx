@@ -28,7 +28,11 @@ export function ImportButton({ preview: { plan, layout, problem }, importing, re
     return (
       <>
         <ProgressBar label="Importing" value={importing.progress} />
-        <Button label={`Importing… ${Math.round(importing.progress * 100)}%`} busy onPress={importing.start} />
+        <Button
+          label={importing.progress > 0 ? `Importing… ${Math.round(importing.progress * 100)}%` : "Importing…"}
+          busy
+          onPress={importing.start}
+        />
       </>
     );
   }

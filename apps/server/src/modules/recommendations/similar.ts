@@ -37,7 +37,7 @@ export async function findSimilar({ db }: Work, product: Product, most: number):
       .join("|")})`;
   const inName = words.map((word) => term(word, "AB"));
 
-  // A common word has thousands of entries, so the closest matches get probes of their own.
+  // A common word has thousands of entries, so close matches are probed first, and loose ones only if those are few.
   function probe(query: string, condition: SQL = sql`true`): SQL {
     return sql`(select product_id from (
         select product_id, category_key from ${searchEntries}
@@ -47,9 +47,11 @@ export async function findSimilar({ db }: Work, product: Product, most: number):
   }
   const candidates = await rows<Candidate>(
     db,
-    sql`select found.* from (
-          ${probe(inName.join("&"))} union ${probe(term(head, "A"))}
-          union ${probe(inName.join("|"), sql`category_key = ${category}`)}) matched,
+    sql`with close as (${probe(inName.join("&"))} union ${probe(term(head, "A"))})
+        select found.* from (
+          select * from close union
+          select * from ${probe(inName.join("|"), sql`category_key = ${category}`)} loose
+          where (select count(*) from close) < ${most}) matched,
         lateral (select id, name, category_key as "categoryKey" from ${products} where id = product_id limit 1) found
         order by id desc`,
   );

@@ -3,8 +3,6 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { editProduct, moveOrder, openMarket, placeOrder } from "../../../e2e/support/server";
 import { cast, fill, openApp, press, restartApp, signInByCode } from "./app";
 
-// The platform's calendar is native; this stands where it would, and takes its events.
-
 test("a chef signs in, orders for a day from the calendar, and sees the supplier accept", async () => {
   const { supplier, buyer, product } = await openMarket(cast);
   await openApp(null, `/products/${product.id}`);

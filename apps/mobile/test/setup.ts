@@ -29,6 +29,7 @@ jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {}
 
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn(), useVideoPlayer: jest.fn(), VideoView: () => null }));
 
+// The platform's calendar is native; this stands where it would, and takes its events.
 jest.mock("@react-native-community/datetimepicker", () => jest.requireActual("react-native").View);
 
 // Nothing is laid out here, and a list that measures no height shows no rows.

@@ -10,7 +10,6 @@ const extras = {
   barcode: "barcode-outline",
   "heart-filled": "heart",
   "thumbs-up-filled": "thumbs-up",
-  "star-filled": "star",
   "play-filled": "play",
   store: "storefront-outline",
   restaurant: "restaurant-outline",

@@ -8,7 +8,7 @@ export function useOnline(): boolean {
   return useConnection((state) => state.online);
 }
 
-export function isOnline(): boolean {
+function isOnline(): boolean {
   return useConnection.getState().online;
 }
 

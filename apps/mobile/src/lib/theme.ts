@@ -5,7 +5,6 @@ export const colors = {
   page: "#F8FAFC",
   card: "#FFFFFF",
   recessed: "#F1F5F9",
-  recessedPressed: "#E2E8F0",
   scrim: "rgba(15,23,42,0.5)",
   darkest: "#0B1220",
 
@@ -13,7 +12,6 @@ export const colors = {
   textSecond: "#475569",
   // Dark enough for 4.5:1 on the recessed fill, and for a phone held under kitchen lights.
   textFaint: "#5B6B82",
-  textOff: "#CBD5E1",
   onDark: "#FFFFFF",
 
   border: "rgba(148,163,184,0.18)",
@@ -80,7 +78,6 @@ export const radii = { sm: 10, md: 14, lg: 18, xl: 22, xxl: 26, full: 999 } as c
 export const sizes = { tap: 44, control: 50, column: 640 } as const;
 
 export const fonts = {
-  hero: { fontSize: 30, lineHeight: 36, fontWeight: "800", letterSpacing: -0.4 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: "800", letterSpacing: -0.3 },
   section: { fontSize: 17, lineHeight: 22, fontWeight: "700", letterSpacing: -0.1 },
   lead: { fontSize: 15, lineHeight: 21, fontWeight: "500" },

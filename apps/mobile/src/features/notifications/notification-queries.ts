@@ -2,6 +2,7 @@ import { api, limits, type Notification } from "@larder/contract";
 import { useEffect } from "react";
 import { showFailure } from "@/components/ui/toast";
 import { useActing } from "@/src/features/session";
+import { refetchAfterwards } from "@/src/lib/amend-cache";
 import { useLiveEvent } from "@/src/lib/live";
 import { cachedAnswers, invalidate, updateCached } from "@/src/lib/query-client";
 import { request } from "@/src/lib/request";
@@ -43,7 +44,7 @@ export function useLiveNotifications(): void {
       // A fetch that was already under way would answer without the new row.
       timer ??= setTimeout(() => {
         timer = undefined;
-        void invalidate(api.listNotifications);
+        void refetchAfterwards(api.listNotifications);
       }, REFETCH_PAUSE_MS);
     });
     return () => {
@@ -52,7 +53,7 @@ export function useLiveNotifications(): void {
     };
   }, [userId]);
 
-  useLiveEvent("notification:changed", () => void invalidate(api.listNotifications));
+  useLiveEvent("notification:changed", () => void refetchAfterwards(api.listNotifications));
 }
 
 /** Marks one notification read, or all of them. It shows at once, and is undone if the request fails. */

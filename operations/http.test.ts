@@ -17,7 +17,7 @@ test("the web app is served compressed, cached by its hashes, under security hea
     expect(headers["strict-transport-security"]).toBeUndefined();
   }
 
-  const script = /src="([^"]+entry-\w+\.js)"/.exec(await (await fetch(`${url}/orders/1`)).text())[1];
+  const script = /<script src="([^"]+)"/.exec(await (await fetch(`${url}/orders/1`)).text())[1];
   for (const encoding of ["br", "gzip", "identity"]) {
     const response = await fetch(url + script, { headers: { "accept-encoding": encoding } });
     expect(response.headers.get("content-encoding") ?? "identity").toBe(encoding);

@@ -41,7 +41,7 @@ test.each([
   expect(await market.supplier.all(api.listOrders)).toMatchObject([{ id: order.id, totalCents: 5000 }]);
 
   const page = await (await fetch(`${server.url}/orders/${order.id}`)).text();
-  const script = await fetch(server.url + /src="([^"]+entry-\w+\.js)"/.exec(page)[1]);
+  const script = await fetch(server.url + /<script src="([^"]+)"/.exec(page)[1]);
   expect(await script.text()).toContain("Place order");
   expect(await readdir(path.join(folder, "data"))).toContain("database");
   await server.stop();

@@ -33,9 +33,9 @@ export async function serve(...args: Parameters<typeof startServerProcess>) {
 }
 
 /** Runs SQL behind the program's back. An embedded database must not be in use. */
-export async function inspect<Result>(place, use: (query: (text: string) => Promise<unknown[]>) => Promise<Result>) {
+export async function inspect<Result>(place, act: (query: (text: string) => Promise<unknown[]>) => Promise<Result>) {
   const engine = await openEngine(readSettings(place), { migrate: false });
-  return use((text) => rows(engine.db, sql.raw(text))).finally(engine.close);
+  return act((text) => rows(engine.db, sql.raw(text))).finally(engine.close);
 }
 
 /** Every row of every table, by table. */

@@ -21,6 +21,13 @@ export async function createApp(settings: Settings, log: FastifyBaseLogger): Pro
   addSecurityHeaders(app, settings);
   // Requests are never unpacked, so a small one cannot grow past the body limit.
   await app.register(compress, { encodings: ["gzip"], zlibOptions: { level: 3 }, globalDecompression: false });
+  // A connection kept alive after its last answer would hold up the shutdown.
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!app.server.listening) {
+      reply.header("connection", "close");
+    }
+    done();
+  });
   app.addHook("onResponse", (request, reply, done) => {
     request.log.info({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "Answered");
     done();

@@ -1,4 +1,5 @@
 import { handoffRedirect } from "@larder/contract";
+import { noteSystemLink } from "@/src/lib/system-link";
 
 /** Turns a link that the system hands over into a route of the app, or into null to stay on the open screen. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
@@ -7,5 +8,7 @@ export function redirectSystemPath({ path, initial }: { path: string; initial: b
     return initial ? "/" : null;
   }
   // A shared link names the server's preview page, which has the app's route after /share.
-  return path.replace(/^https:\/\/[^/]+\/share(?=\/)/, "");
+  const link = path.replace(/^https:\/\/[^/]+\/share(?=\/)/, "");
+  noteSystemLink(link);
+  return link;
 }

@@ -179,3 +179,16 @@ test("the shared page's link for the app opens the post, after signing in", asyn
   await press("Send");
   await screen.findByText("2 comments");
 });
+
+test("a link that comes while the sign-in screen is open is followed afterwards", async () => {
+  const dairy = await cast.supplier();
+  const post = await dairy.call(api.createPost, { body: { text: "Opened while waiting" } });
+  const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+  await openApp(null);
+  await screen.findByLabelText("E-mail");
+  await act(() => listen.mock.lastCall[1]({ url: `larder://posts/${post.id}` }));
+
+  await signInByCode(dairy.email);
+  await screen.findByText(/^No comments yet/);
+  expect(screen.getByRole("button", { name: "Back" })).toBeOnTheScreen();
+});

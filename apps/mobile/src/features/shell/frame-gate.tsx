@@ -2,6 +2,7 @@ import { Redirect, router, useUnstableGlobalHref } from "expo-router";
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { ActingContext, actingIn, useSession } from "@/src/features/session";
 import { isTabPath } from "@/src/lib/navigation";
+import { lastSystemLink } from "@/src/lib/system-link";
 import { Frame } from "./frame";
 
 /** Lets a member through to the frame. Everyone else, and every change of company, goes by way of the root address. */
@@ -18,7 +19,7 @@ function LoadedGate({ children }: { children: ReactNode }): ReactElement {
   const companyId = useSession((session) => session.companyId);
   const acting = useMemo(() => actingIn(me, companyId), [me, companyId]);
   const href = useUnstableGlobalHref();
-  const [arrival] = useState({ companyId, href });
+  const [arrival] = useState({ companyId, href: lastSystemLink() ?? href });
 
   useEffect(() => {
     const { destination } = useSession.getState();

@@ -8,7 +8,7 @@ import type { Work } from "../../platform/work";
 const qualities = new Set(
   `organic bio fresh frozen dried smoked whole half sliced grated diced large small medium mini baby extra premium
   classic fine wild natural plain mixed red white green black yellow aged dop igp doc aop pdo ball block wheel bag box
-  tin jar bottle case tub tray fresco fresca frais fraiche frisch frische biologico ecologico`
+  piece pack tin jar bottle case tub tray fresco fresca frais fraiche frisch frische biologico ecologico`
     .split(/\s+/)
     .flatMap(wordForms),
 );

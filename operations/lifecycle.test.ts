@@ -63,7 +63,7 @@ test.each(["SIGTERM", "SIGINT"] as const)("%s to npm start stops the server too"
   const place = await emptyPlace("embedded");
   const npm = await serve(place, { command: ["npm", "start"], cwd: checkout });
   // This waits for every process that holds the output open, the server among them.
-  await npm.stop(signal);
+  expect((await npm.stop(signal)).status).toBe(0);
   await createClient((await serve(place)).url).call(api.health);
 });
 

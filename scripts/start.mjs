@@ -1,4 +1,5 @@
 // The server runs in this very process, so that it gets the signals meant for it. Arguments are those of `larder`.
+// `npm start` uses exec, since a shell would keep SIGINT to itself. Windows has no exec and takes the plain command.
 import { pathToFileURL } from "node:url";
 import { installAndBuild } from "./workspace.mjs";
 

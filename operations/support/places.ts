@@ -28,7 +28,8 @@ export async function emptyPlace(engine: (typeof engines)[number]) {
 /** A server that does not outlive the test. */
 export async function serve(...args: Parameters<typeof startServerProcess>) {
   const server = await startServerProcess(...args);
-  onTestFinished(async () => void (await server.stop("SIGKILL")));
+  // SIGKILL to npm would leave its server running.
+  onTestFinished(async () => void (await server.stop(args[1]?.cwd ? "SIGTERM" : "SIGKILL")));
   return server;
 }
 

@@ -120,7 +120,7 @@ test("Product Detail gives the facts, similar products and a quantity for the ca
   await expect(productLinks(similar).first()).toHaveAccessibleName(/^Mozzarella fior di latte/);
   await shoot(page, "product", [390, 320, 1280]);
 
-  await button(page, "Add Mozzarella di bufala to cart").click();
+  await button(page, "Add to cart").click();
   await field(page, "Quantity of Mozzarella di bufala").fill("12");
   await expect(text(page, "€54.00")).toBeVisible();
   await expectAccessible(page);
@@ -149,7 +149,7 @@ test("a product that is out of stock leads with alternatives", async ({ cast, op
   const page = await open(chef, `/products/${market.products["Burrata pugliese"].id}`);
   const alternatives = page.getByRole("region", { name: "Alternatives in stock" });
   await expect(productLinks(alternatives, "Burrata affumicata")).toBeInViewport();
-  await expect(button(page, "Add Burrata pugliese to cart")).toHaveCount(0);
+  await expect(button(page, "Add to cart")).toHaveCount(0);
   await expectAccessible(page);
   await shoot(page, "product-out-of-stock");
 
@@ -188,6 +188,7 @@ test("a supplier's page has its terms, searchable products, follow, mute and a l
   await searchBox(page).pressSequentially("mozzarella");
   await expectProducts(page, ["Mozzarella di bufala"]);
   await shoot(page, "supplier-search");
+  await button(page, "Back").click();
   await page.getByRole("tab", { name: "About" }).click();
   await expect(text(page, "+390212345678")).toBeVisible();
   await expectAccessible(page);

@@ -215,7 +215,7 @@ test("after an offline restart, ordered and favorite products are found and fill
   await searchBox(page).fill("tomato marzano");
   await productLinks(page, "San Marzano tomatoes").click();
   await expect(page.getByRole("heading", { name: "San Marzano tomatoes" })).toBeVisible();
-  await button(page, "Add San Marzano tomatoes to cart").click();
+  await button(page, "Add to cart").click();
   await expect(text(page, "1 in your cart")).toBeVisible();
 
   await button(page, "Back").click();

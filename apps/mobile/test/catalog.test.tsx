@@ -41,7 +41,7 @@ test("Catalog recommends a followed supplier's products, which open and go into 
   await openApp(await dairyFollower(), "/catalog");
   await press(/^Whole milk.*New.*€1.40\/l/, "link");
   await screen.findByRole("heading", { name: "Whole milk" });
-  await press("Add Whole milk to cart");
+  await press("Add to cart");
   await press("More Whole milk");
   await screen.findByText("2 in your cart");
   screen.getByText("€16.80");

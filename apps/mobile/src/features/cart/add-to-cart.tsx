@@ -35,7 +35,7 @@ export function AddToCart({ product, size = "sm", style }: Props): ReactElement 
   return (
     <Button
       label={size === "sm" ? "Add" : "Add to cart"}
-      spokenLabel={`Add ${name} to cart`}
+      spokenLabel={size === "sm" ? `Add ${name} to cart` : undefined}
       icon="plus"
       variant={!active || !inStock ? "outline" : size === "sm" ? "wash" : "solid"}
       size={size}

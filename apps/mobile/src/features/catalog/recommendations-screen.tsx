@@ -8,6 +8,7 @@ import { Empty } from "@/components/ui/states";
 import { CartButton } from "@/src/features/cart";
 import { goToTab } from "@/src/lib/navigation";
 import { useApiPages } from "@/src/lib/use-api";
+import { PriceNote } from "./components/price-note";
 import { RecommendationCard } from "./components/recommendation-card";
 
 export function RecommendationsScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function RecommendationsScreen(): ReactElement {
               title="Recommended for you"
               detail="Products you have not ordered yet, from what you buy, mark and look at."
             />
+            <PriceNote />
           </>
         }
         empty={

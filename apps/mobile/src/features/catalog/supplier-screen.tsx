@@ -1,6 +1,6 @@
 import { api, type Supplier } from "@larder/contract";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { Keyboard, Linking, StyleSheet, View } from "react-native";
 import { TopBarSlot } from "@/components/layout/top-bar";
 import { BackRow } from "@/components/ui/back-row";
 import { Button } from "@/components/ui/button";
@@ -22,6 +22,7 @@ import { useApiQuery } from "@/src/lib/use-api";
 import { defaultOptions, useCatalogStore } from "./catalog-store";
 import { CategoryChips } from "./components/category-chips";
 import { NoProducts } from "./components/no-products";
+import { PriceNote } from "./components/price-note";
 import { ListedProduct } from "./components/product-card";
 import { SearchNotice } from "./components/search-notice";
 import { SupplierProfile } from "./components/supplier-profile";
@@ -85,6 +86,15 @@ function SupplierProducts({ supplier, header }: PartProps): ReactElement {
   const mode = useCatalogStore((state) => state.options.mode);
   const input = useSearchInput(useMemo(() => ({ ...defaultOptions, supplier }), [supplier]));
   const results = useProductSearch(input.search, true);
+  // The profile makes way while searching, or the keyboard would cover every result.
+  const [searching, setSearching] = useState(false);
+
+  function stopSearching(): void {
+    Keyboard.dismiss();
+    input.field.onChangeText("");
+    setSearching(false);
+  }
+
   const empty = (
     <NoProducts input={input} results={results} onWiden={input.category ? () => input.setCategory(null) : undefined} />
   );
@@ -97,10 +107,19 @@ function SupplierProducts({ supplier, header }: PartProps): ReactElement {
       onRefresh={() => invalidate(api.getSupplier, api.listCategories)}
       header={
         <>
-          {header}
-          <SearchField label="Search its products" {...input.field} />
+          {searching ? (
+            <BackRow onBack={stopSearching}>
+              <Text variant="bold" numberOfLines={1}>
+                {supplier.name}
+              </Text>
+            </BackRow>
+          ) : (
+            header
+          )}
+          <SearchField label="Search its products" {...input.field} onFocus={() => setSearching(true)} />
           <CategoryChips {...results} chosen={input.category} onChoose={input.setCategory} />
           <SearchNotice input={input} results={results} />
+          {results.items?.length ? <PriceNote /> : null}
         </>
       }
       empty={null}

@@ -7,11 +7,11 @@ import { Notice } from "@/components/ui/notice";
 import { useOnline } from "@/src/lib/online";
 import { colors, radii, space } from "@/src/lib/theme";
 import { useApiQuery } from "@/src/lib/use-api";
+import { PRICE_NOTE } from "./price-note";
 import { TILE_WIDTH } from "./product-tile";
 import { RecommendationTile } from "./recommendation-card";
 import { Shelf } from "./shelf";
 
-const TITLE = "Recommended for you";
 const TILES = 10;
 
 export function RecommendedRow(): ReactElement | null {
@@ -36,7 +36,7 @@ export function RecommendedRow(): ReactElement | null {
     />
   );
   return (
-    <Shelf title={TITLE} action={seeAll}>
+    <Shelf title="Recommended for you" detail={PRICE_NOTE} action={seeAll}>
       {query.data?.items.map((item) => <RecommendationTile key={item.product.id} {...item} />) ??
         [0, 1].map((at) => <View key={at} style={styles.skeleton} />)}
     </Shelf>

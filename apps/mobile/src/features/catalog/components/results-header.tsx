@@ -10,6 +10,7 @@ import type { SearchInput } from "../use-search-input";
 import { useSuppliers } from "../use-suppliers";
 import { counted } from "../wording";
 import { FilterChips } from "./filter-chips";
+import { PriceNote } from "./price-note";
 import { SearchNotice } from "./search-notice";
 import { SupplierCard } from "./supplier-card";
 
@@ -42,10 +43,13 @@ export function ResultsHeader({ input, results, options, onBack, onSort }: Props
           onPress={onBack}
           style={styles.back}
         />
-        <Text aria-live="polite" variant="bold" numberOfLines={2} style={styles.count}>
-          {(count === undefined ? "Products" : counted(count, "product")) +
-            (input.category && !input.scanned ? ` in ${input.category.name}` : "")}
-        </Text>
+        <View style={styles.count}>
+          <Text aria-live="polite" variant="bold" numberOfLines={1}>
+            {(count === undefined ? "Products" : counted(count, "product")) +
+              (input.category && !input.scanned ? ` in ${input.category.name}` : "")}
+          </Text>
+          <PriceNote />
+        </View>
         <View style={styles.spinner}>
           {results.outdated ? <ActivityIndicator aria-label="Searching" size={16} color={colors.blue} /> : null}
         </View>
@@ -71,7 +75,7 @@ function MatchingSuppliers({ text }: { text: string }): ReactElement[] | undefin
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", marginTop: -space.xs, marginBottom: -space.sm },
+  summary: { flexDirection: "row", alignItems: "center", marginTop: -space.xs, marginBottom: -space.xs },
   back: { marginLeft: -space.md },
   count: { flexShrink: 1 },
   spinner: { flexGrow: 1, alignItems: "flex-start", paddingLeft: space.sm },

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   // The padding below leaves room for the tiles' shadows.
   row: { marginHorizontal: -space.lg, marginBottom: -space.lg },
-  tiles: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  tiles: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

@@ -9,18 +9,20 @@ import { space } from "@/src/lib/theme";
 import { FollowButton } from "../follow-button";
 import { FactGrid } from "./fact-grid";
 
+const LONG_NAME = 32;
+
 /** Who a supplier is and how it delivers, with the follow button. */
 export function SupplierProfile({ supplier }: { supplier: Supplier }): ReactElement {
   const { id, name, logoUrl, description, deliveryDays, minimumOrderCents } = supplier;
   return (
     <Card gap={12}>
       <View style={styles.identity}>
-        <Avatar id={id} name={name} url={logoUrl} size={72} />
+        <Avatar id={id} name={name} url={logoUrl} size={48} />
         <View style={styles.words}>
           <Text variant="overline" tone="blue">
             Supplier
           </Text>
-          <Text role="heading" aria-level={1} variant="title">
+          <Text role="heading" aria-level={1} variant={name.length > LONG_NAME ? "section" : "title"}>
             {name}
           </Text>
         </View>
@@ -44,6 +46,6 @@ export function SupplierProfile({ supplier }: { supplier: Supplier }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  identity: { flexDirection: "row", alignItems: "center", gap: space.md },
   words: { flex: 1, gap: space.xs },
 });

@@ -36,6 +36,10 @@ const zones = [
   ...meetOnlyThroughIndex(`${server}/modules`, []),
 ];
 
+const appOnlyRules = expo
+  .flatMap((config) => Object.keys(config.rules ?? {}))
+  .filter((rule) => /^(react|react-hooks|expo)\//.test(rule));
+
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "data", "data-demo", "**/test-results", "apps/mobile/{ios,android}"]),
   expo,
@@ -60,6 +64,11 @@ export default defineConfig([
       "import/no-named-as-default-member": "off",
       curly: "error",
     },
+  },
+  {
+    // React's and Metro's rules are slow, and mean nothing outside the app.
+    ignores: ["apps/mobile/**"],
+    rules: Object.fromEntries(appOnlyRules.map((rule) => [rule, "off"])),
   },
   {
     files: ["**/*.{ts,tsx}"],

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { test } from "vitest";
 import { can, companyTypes, roles, rolesManagedBy, rolesOf } from "./roles";
 
 const settings = { seed: 3 };

@@ -133,6 +133,7 @@ test("progress is heard, and a failure in the last batch undoes the first", asyn
   const failed = await spices.attempt(api.confirmPriceList, confirmation(preview));
   await db.execute(sql`alter table products drop constraint planted_fault`);
   expect(failed.status).toBe(500);
+  await expect.poll(() => heard("price-list:progress").some(({ fraction }) => fraction > 0 && fraction < 1)).toBe(true);
 
   expect(await catalogOf(spices)).toEqual([]);
   expect(await spices.call(api.confirmPriceList, confirmation(preview))).toMatchObject({ added: 1_101 });

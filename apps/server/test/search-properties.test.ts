@@ -76,8 +76,16 @@ test("the order does not depend on the page size, and browsing is by name", asyn
   expect(names).toEqual(names.toSorted());
 });
 
+test("a search of what was ordered pages through all of it", async () => {
+  const found = await chef.all(api.listProducts, { query: { q: "pepper", ordered: true, limit: 7 } });
+  const expected = bought.filter(productMatcher("pepper"));
+  expect(expected.length).toBeGreaterThan(7);
+  expect(found.map(({ id }) => id).sort()).toEqual(expected.map(({ id }) => id).sort());
+});
+
 test("a search takes the same statements for any page size", async () => {
   const count = (limit) => server.countStatements(() => chef.call(api.listProducts, { query: { q: "pepper", limit } }));
+  await server.runChores();
   expect(await count(100)).toBe(await count(1));
 });
 

@@ -77,6 +77,8 @@ type Searchable = {
   name: string;
   category: string;
   description: string;
+  unit: string;
+  packSize: number;
   sku: string | null;
   barcode: string | null;
   supplier: { name: string };
@@ -86,9 +88,9 @@ type Searchable = {
 export function productMatcher(query: string): (product: Searchable) => boolean {
   const code = foldCode(query);
   const matchesText = textMatcher(query);
-  return ({ name, category, description, sku, barcode, supplier }) =>
-    (code.length > 1 && [sku, barcode].some((each) => each && foldCode(each).startsWith(code))) ||
-    matchesText([name, category, supplier.name, description].join(" "));
+  return ({ name, category, description, packSize, unit, sku, barcode, supplier }) =>
+    (code.length > 2 && [sku, barcode].some((each) => each && foldCode(each).startsWith(code))) ||
+    matchesText([name, category, supplier.name, description, packSize, unit, sku].join(" "));
 }
 
 /** A test that a text has every word of the query, in any order, joined or apart. */
@@ -104,7 +106,7 @@ export function textMatcher(query: string): (text: string) => boolean {
         (!isNumber(word) &&
           (pairs.some(({ first, joined }) => word.length > first.length + 1 && joined.startsWith(word)) ||
             [word + (typed[at + 1] ?? ""), (typed[at - 1] ?? "") + word].some((joined) =>
-              words.some((each) => each.startsWith(joined)),
+              words.some(wordTest(joined)),
             ))),
     );
   };

@@ -45,14 +45,27 @@ export function lockProducts({ db }: Work, supplierId: string, ids: string[]): P
     .for("no key update");
 }
 
-export async function storeRows(work: Work, supplierId: string, changed: ProductRow[]): Promise<void> {
+/** Hears how much of a save is done, from 0 to 1. */
+type Progress = (fraction: number) => void;
+
+export async function storeRows(
+  work: Work,
+  supplierId: string,
+  changed: ProductRow[],
+  onProgress?: Progress,
+): Promise<void> {
+  // Each row is written once, then indexed once.
+  let steps = 0;
+  const onBatch = (size: number): void => onProgress?.((steps += size) / (2 * changed.length));
   for (const batch of inBatches(changed)) {
     await upsertMany(work.db, products, products.id, batch);
+    onBatch(batch.length);
   }
   await indexProducts(
     work,
     supplierId,
     changed.map((row) => row.id),
+    onBatch,
   );
 }
 
@@ -63,7 +76,12 @@ export type ProductChange = (NewProduct & { id?: undefined }) | (Partial<NewProd
  * Saves any number of one supplier's products and gives their ids. It notifies nobody and checks no pictures.
  * Call it once in a transaction, and near its end: it takes locks that all suppliers share.
  */
-export function saveProducts(outer: Work, supplierId: string, changes: ProductChange[]): Promise<string[]> {
+export function saveProducts(
+  outer: Work,
+  supplierId: string,
+  changes: ProductChange[],
+  onProgress?: Progress,
+): Promise<string[]> {
   return outer.transact(async (work) => {
     const ids = changes.flatMap(({ id }) => id ?? []);
     const existing = new Map((await lockProducts(work, supplierId, ids)).map((row) => [row.id, row]));
@@ -72,7 +90,7 @@ export function saveProducts(outer: Work, supplierId: string, changes: ProductCh
         ? newRow(work, supplierId, newId(), change)
         : withChanges(work.now, found(existing.get(change.id), "product"), change),
     );
-    await storeRows(work, supplierId, changed);
+    await storeRows(work, supplierId, changed, onProgress);
     return changed.map((row) => row.id);
   });
 }

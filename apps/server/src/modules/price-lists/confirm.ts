@@ -39,8 +39,7 @@ async function importList(
   const writes = steps.flatMap(({ before, after, changes }): ProductChange[] =>
     after ? [before ? { ...changes, id: before.id } : after] : [],
   );
-  await saveProducts(work, actor.companyId, writes);
-  onProgress(1);
+  await saveProducts(work, actor.companyId, writes, onProgress);
 
   const { new: added, changed, unchanged, refused, missing } = countGroups(steps);
   const result = { added, changed, unchanged, refused, unlisted: layout.unlistMissing ? missing : 0 };

@@ -1,8 +1,9 @@
-import { basePrice, categoryKey, isLinkWord, isNumber, splitWords, wordForms, type Product } from "@larder/contract";
+import { basePrice, categoryKey, splitWords, wordForms, type Product } from "@larder/contract";
 import { sql, type SQL } from "drizzle-orm";
 import { rows } from "../../db/queries";
 import { products, searchEntries } from "../../db/schema";
 import type { Work } from "../../platform/work";
+import { headOf, tellingWords } from "../search";
 
 /** Words that two quite different goods can share. */
 const qualities = new Set(
@@ -20,10 +21,9 @@ type Candidate = { id: string; name: string; categoryKey: string };
 
 /** The words that say what a product is, and the one that it is a kind of. */
 function essenceOf(name: string): { words: string[]; head?: string } {
-  const words = [
-    ...new Set(splitWords(name).filter((word) => word.length > 2 && !isNumber(word) && !isLinkWord(word))),
-  ].filter((word) => !qualities.has(word));
-  return { words, head: words.at(-1) };
+  const words = [...new Set(tellingWords(splitWords(name)))].filter((word) => !qualities.has(word));
+  const head = headOf(name);
+  return { words, head: head && words.includes(head) ? head : words.at(-1) };
 }
 
 /** Other suppliers' products of the same kind, or of the same category and with a word in common. Closest first. */

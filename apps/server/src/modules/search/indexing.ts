@@ -17,7 +17,15 @@ async function takeTurn(db: Db, supplierId: string): Promise<string> {
   return only(await db.select({ name: companies.name }).from(companies).where(eq(companies.id, supplierId))).name;
 }
 
-async function rewriteEntries(db: Db, supplierId: string, supplierName: string, productIds: string[]): Promise<void> {
+type OnBatch = (size: number) => void;
+
+async function rewriteEntries(
+  db: Db,
+  supplierId: string,
+  supplierName: string,
+  productIds: string[],
+  onBatch?: OnBatch,
+): Promise<void> {
   const tallies = startTallies(supplierId);
   for (const ids of inBatches(productIds)) {
     const before = await db
@@ -39,6 +47,7 @@ async function rewriteEntries(db: Db, supplierId: string, supplierName: string, 
     before.forEach((entry) => tallies.count(entry, -1));
     after.forEach((entry) => tallies.count(entry, 1));
     await upsertMany(db, searchEntries, searchEntries.productId, after);
+    onBatch?.(ids.length);
   }
   // GIN queues new entries in a list that every search would have to read from end to end.
   await db.execute(sql`select gin_clean_pending_list('search_entries_terms')`);
@@ -46,8 +55,13 @@ async function rewriteEntries(db: Db, supplierId: string, supplierName: string, 
 }
 
 /** Brings the index in step with some products of one supplier. Call it once in a transaction, after their last change. */
-export async function indexProducts({ db }: Work, supplierId: string, productIds: string[]): Promise<void> {
-  await rewriteEntries(db, supplierId, await takeTurn(db, supplierId), productIds);
+export async function indexProducts(
+  { db }: Work,
+  supplierId: string,
+  productIds: string[],
+  onBatch?: OnBatch,
+): Promise<void> {
+  await rewriteEntries(db, supplierId, await takeTurn(db, supplierId), productIds, onBatch);
 }
 
 /** Makes a new or renamed supplier, and its products, findable by its name. */

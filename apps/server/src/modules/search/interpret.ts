@@ -5,7 +5,7 @@ import { rows } from "../../db/queries";
 import { asTyped, guessesFor, type Guess } from "./guesses";
 import { asHead, tellingWords } from "./lexemes";
 import { readingOf, type Reading } from "./reading";
-import { entriesMatching, type Scope } from "./scope";
+import { entriesMatching, unseen, type Scope } from "./scope";
 import { allOf, anyMatch, anyOne, loose, within } from "./tsquery";
 import { surround } from "./vocabulary";
 
@@ -77,7 +77,7 @@ async function firstThatFinds(
   const tsqueries = readings.map((reading) => within(scope, tsqueryOf(reading)));
   const [first] = await rows<{ place: number }>(
     db,
-    sql`select place from unnest((select ${sql.param(tsqueries)}::tsquery[])) with ordinality as tried(query, place)
+    sql`select place from unnest(${unseen(tsqueries, "tsquery[]")}) with ordinality as tried(query, place)
         where exists(
           with found as materialized (select active from ${entriesMatching(sql`tried.query`)} as entry)
           select from found where active or ${scope.withUnlisted}

@@ -40,7 +40,7 @@ const phraseEnd = /[,;(]|\s[-–|]\s|\s\d|\s(?:with|in|mit)\s/;
 const romanceLink = /\s(?:d[ieu]|del(?:l[aeo])?|des|al|all[aeo]|ai|aux?|con|a l[a'])\s|\s(?:d|dell|all)'/;
 
 /** What the name is a kind of: "cookies" in "Butter cookies, 200 g", and "biscotti" in "Biscotti al burro". */
-function headOf(name: string): string | undefined {
+export function headOf(name: string): string | undefined {
   const phrases = fold(name).split(phraseEnd);
   const phrase = phrases.find((each) => tellingWords(splitWords(each)).length > 0) ?? "";
   return tellingWords(splitWords(phrase)).at(romanceLink.test(phrase) ? 0 : -1);

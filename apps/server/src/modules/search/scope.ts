@@ -13,12 +13,20 @@ export function scopeOf(viewer: Viewer, { supplierId }: ProductFilters): Scope {
     : { supplierId, withUnlisted: false };
 }
 
+/**
+ * A parameter that the planner cannot look at. PostgreSQL keeps a statement's plan only if knowing the values
+ * gives no cheaper one, and planning the ranking takes longer than running it.
+ */
+export function unseen(value: unknown, type: string): SQL {
+  return sql`(select ${sql.param(value)}::${sql.raw(type)})`;
+}
+
 export function orderedBy({ companyId }: Viewer): SQL {
-  return sql`select product_id from purchases where customer_id = ${companyId}`;
+  return sql`select product_id from purchases where customer_id = ${unseen(companyId, "uuid")}`;
 }
 
 export function followedBy({ companyId }: Viewer): SQL {
-  return sql`select supplier_id from follows where customer_company_id = ${companyId}`;
+  return sql`select supplier_id from follows where customer_company_id = ${unseen(companyId, "uuid")}`;
 }
 
 export function favoritesOf({ userId }: Viewer): SQL {

@@ -117,10 +117,12 @@ const names = synonymGroups.flatMap((group) =>
   group.map((name) => ({ forms: name.map(wordForms), others: group.filter((other) => other !== name) })),
 );
 
+const firstWords = new Set(names.flatMap(({ forms }) => forms[0] ?? []));
+
 /** For each of the words, the other names of whatever it is part of. "spring" and "onions" both get "scallion". */
 export function synonymsIn(words: string[]): string[][][] {
   const found = words.map((): string[][] => []);
-  for (const { forms, others } of names) {
+  for (const { forms, others } of words.some((word) => firstWords.has(word)) ? names : []) {
     const places = forms.map((each) => words.findIndex((word) => each.includes(word)));
     if (!places.includes(-1)) {
       places.forEach((place) => found[place]?.push(...others));

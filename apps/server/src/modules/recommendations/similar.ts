@@ -21,7 +21,7 @@ type Candidate = { id: string; name: string; categoryKey: string };
 
 /** The words that say what a product is, and the one that it is a kind of. */
 function essenceOf(name: string): { words: string[]; head?: string } {
-  const words = [...new Set(tellingWords(splitWords(name)))].filter((word) => !qualities.has(word));
+  const words = [...new Set(tellingWords(splitWords(name)))].filter((word) => word.length > 2 && !qualities.has(word));
   const head = headOf(name);
   return { words, head: head && words.includes(head) ? head : words.at(-1) };
 }

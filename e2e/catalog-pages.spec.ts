@@ -249,7 +249,7 @@ test("a product's pictures turn, and the posts that link it are on its page and 
 
   const page = await open(await cast.customer(), `/products/${id}`);
   await button(page, "Next picture").click();
-  await expect(text(page, "2 / 2")).toBeVisible();
+  await expect(page.getByText("2 / 2")).toBeVisible();
   await expect(text(page, "The new vintage is in.")).toBeVisible();
   await expect(button(page, "Ask the supplier")).toBeVisible();
   await expectAccessible(page);

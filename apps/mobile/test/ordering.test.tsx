@@ -7,7 +7,7 @@ test("a chef signs in, orders for a day from the calendar, and sees the supplier
   const { supplier, buyer, product } = await openMarket(cast);
   await openApp(null, `/products/${product.id}`);
   await signInByCode(buyer.email);
-  await press("Add Burrata to cart");
+  await press("Add to cart");
   await fill("Quantity of Burrata", "4");
   await press("Cart, 1 item");
   await press(/^Delivery date/);

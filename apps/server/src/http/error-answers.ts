@@ -10,6 +10,10 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   if (status === 500) {
     request.log.error({ req: request, err: error }, "A request failed");
   }
+  if (status === 413) {
+    // Fastify would hang up, and a client that is still sending would see a broken line instead of this answer.
+    reply.removeHeader("connection");
+  }
   if (status === 503) {
     reply.header("retry-after", 5);
   }

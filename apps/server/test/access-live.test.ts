@@ -12,13 +12,19 @@ const server = await startTestServer();
 const market = await openMarket(server);
 const { customer, supplier, post } = market;
 const { signedOut: _signedOut, ...callers } = await gatherCallers(market);
-const lines = Object.fromEntries(await Promise.all(Object.entries(callers).map(async ([who, caller]) => [who, await caller.listen()])));
+const lines = Object.fromEntries(
+  await Promise.all(Object.entries(callers).map(async ([who, caller]) => [who, await caller.listen()])),
+);
 
 /** Events keep their order, so whoever has heard this marker has heard all before it. */
 async function flush() {
   await server.settle();
   const markers = Object.values(lines).map(({ socket }) => new Promise((heard) => socket.once("marker", heard)));
-  emit(server.newWork(), Object.values(callers).map(({ userId }) => userRoom(userId)), "marker");
+  emit(
+    server.newWork(),
+    Object.values(callers).map(({ userId }) => userRoom(userId)),
+    "marker",
+  );
   await Promise.all(markers);
 }
 
@@ -57,7 +63,10 @@ const table = [
 
 test("the table has every event in the contract", () => {
   const folder = new URL("../../../packages/contract/src/", import.meta.url);
-  const source = readdirSync(folder).filter((name) => name.endsWith(".ts")).map((name) => readFileSync(new URL(name, folder), "utf8")).join("\n");
+  const source = readdirSync(folder)
+    .filter((name) => name.endsWith(".ts"))
+    .map((name) => readFileSync(new URL(name, folder), "utf8"))
+    .join("\n");
   const declared = [...source.matchAll(/^\s+"([a-z-]+:[a-z-]+)": \(/gm)].map((match) => match[1]);
   expect(new Set([...table.map(([event]) => event), "post:watch", "post:unwatch"])).toEqual(new Set(declared));
 });

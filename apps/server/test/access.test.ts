@@ -1,6 +1,20 @@
 import { api } from "@larder/contract";
 import { expect, test } from "vitest";
-import { gatherCallers, ourBuyers, ourCustomer, ourEditors, ourSupplier, ourManagers, bothSides, customers, suppliers, readers, members, users, anyone } from "./callers";
+import {
+  gatherCallers,
+  ourBuyers,
+  ourCustomer,
+  ourEditors,
+  ourSupplier,
+  ourManagers,
+  bothSides,
+  customers,
+  suppliers,
+  readers,
+  members,
+  users,
+  anyone,
+} from "./callers";
 import { openMarket, secret } from "./market";
 import { sampleRequests } from "./sample-requests";
 import { dumpTables } from "./stored-data";
@@ -59,7 +73,9 @@ async function checkRoute(name, allowed) {
       expect(await dumpTables(server, bookkeeping), who).toEqual(before);
     }
     if (!bothSides.includes(who)) {
-      const told = JSON.stringify(body).toLowerCase().replaceAll(input.body?.email?.toLowerCase() ?? "\0", "");
+      const told = JSON.stringify(body)
+        .toLowerCase()
+        .replaceAll(input.body?.email?.toLowerCase() ?? "\0", "");
       expect(told, who).not.toContain(secret.toLowerCase());
     }
   }

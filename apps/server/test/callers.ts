@@ -2,27 +2,26 @@ import { api } from "@larder/contract";
 
 /** One caller of every kind that an access rule must tell apart. */
 export async function gatherCallers({ server, customer, supplier }) {
-async function removedFrom(owner) {
-  const member = await server.colleague(owner, "admin");
-  await owner.call(api.endMembership, { params: { id: member.membershipId } });
-  return member;
-}
+  async function removedFrom(owner) {
+    const member = await server.colleague(owner, "admin");
+    await owner.call(api.endMembership, { params: { id: member.membershipId } });
+    return member;
+  }
 
-return {
-  signedOut: server.stranger,
-  customerOwner: customer,
-  customerAdmin: await server.colleague(customer, "admin"),
-  customerBuyer: await server.colleague(customer, "buyer"),
-  customerViewer: await server.colleague(customer, "viewer"),
-  supplierOwner: supplier,
-  supplierAdmin: await server.colleague(supplier, "admin"),
-  supplierStaff: await server.colleague(supplier, "staff"),
-  otherCustomer: await server.customer("Rival"),
-  otherSupplier: await server.supplier("Other Dairy"),
-  removedCustomer: await removedFrom(customer),
-  removedSupplier: await removedFrom(supplier),
-};
-
+  return {
+    signedOut: server.stranger,
+    customerOwner: customer,
+    customerAdmin: await server.colleague(customer, "admin"),
+    customerBuyer: await server.colleague(customer, "buyer"),
+    customerViewer: await server.colleague(customer, "viewer"),
+    supplierOwner: supplier,
+    supplierAdmin: await server.colleague(supplier, "admin"),
+    supplierStaff: await server.colleague(supplier, "staff"),
+    otherCustomer: await server.customer("Rival"),
+    otherSupplier: await server.supplier("Other Dairy"),
+    removedCustomer: await removedFrom(customer),
+    removedSupplier: await removedFrom(supplier),
+  };
 }
 
 export const ourBuyers = ["customerOwner", "customerAdmin", "customerBuyer"];
@@ -37,4 +36,3 @@ export const readers = [...bothSides, "otherCustomer"];
 export const members = [...readers, "otherSupplier"];
 export const users = [...members, "removedCustomer", "removedSupplier"];
 export const anyone = [...users, "signedOut"];
-

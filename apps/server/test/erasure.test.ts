@@ -24,7 +24,9 @@ async function erase(...people) {
 }
 
 function filesIn(folder) {
-  return readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()).map((entry) => path.join(entry.parentPath, entry.name));
+  return readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
 }
 
 test("afterwards the e-mail, name and avatar are in no table or file, and orders show a former user", async () => {
@@ -49,12 +51,16 @@ test("afterwards the e-mail, name and avatar are in no table or file, and orders
   async function placesWithTraces() {
     const mailFolder = path.join(server.settings.DATA_DIR, "mail");
     return [
-      ...Object.entries(await dumpTables(server, ["socket_io_attachments"])).flatMap(([name, text]) => (traces.test(text) ? [name] : [])),
+      ...Object.entries(await dumpTables(server, ["socket_io_attachments"])).flatMap(([name, text]) =>
+        traces.test(text) ? [name] : [],
+      ),
       ...filesIn(server.settings.MEDIA_DIR).flatMap((file) => (traces.test(file) ? ["media file"] : [])),
       ...filesIn(mailFolder).flatMap((file) => (traces.test(readFileSync(file, "utf8")) ? ["mail file"] : [])),
     ];
   }
-  expect(await placesWithTraces()).toEqual(expect.arrayContaining(["users", "invitations", "comments", "notifications", "media file", "mail file"]));
+  expect(await placesWithTraces()).toEqual(
+    expect.arrayContaining(["users", "invitations", "comments", "notifications", "media file", "mail file"]),
+  );
 
   await erase(buyer);
 

@@ -26,7 +26,10 @@ export async function openMarket(server) {
 
   await customer.call(api.followSupplier, { params: { supplierId: supplier.companyId } });
   const [order, post] = [await addOrder(), await addPost()];
-  const [privateComment, publicComment] = [await addComment({ text: secret, private: true }), await addComment({ text: "Lovely" })];
+  const [privateComment, publicComment] = [
+    await addComment({ text: secret, private: true }),
+    await addComment({ text: "Lovely" }),
+  ];
   await addOrder();
   await addPost();
   for (const company of [customer, supplier, customer, supplier]) {
@@ -38,5 +41,22 @@ export async function openMarket(server) {
   await server.settle();
 
   const image = await uploadImage(supplier);
-  return { server, customer, supplier, product, unlisted, order, post, privateComment, publicComment, image, next, orderBody, addProduct, addOrder, addPost, addComment };
+  return {
+    server,
+    customer,
+    supplier,
+    product,
+    unlisted,
+    order,
+    post,
+    privateComment,
+    publicComment,
+    image,
+    next,
+    orderBody,
+    addProduct,
+    addOrder,
+    addPost,
+    addComment,
+  };
 }

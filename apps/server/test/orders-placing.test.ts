@@ -16,7 +16,9 @@ function setClock(moment: string) {
 describe("totals", () => {
   test("4 × €12.50 is a submitted order of €50.00, and both sides hear of it", async () => {
     const { supplier, buyer, product } = await openMarket(server);
-    const [seller, chef, outsider] = await Promise.all([supplier, buyer, await server.supplier()].map((each) => each.listen()));
+    const [seller, chef, outsider] = await Promise.all(
+      [supplier, buyer, await server.supplier()].map((each) => each.listen()),
+    );
     const order = await placeOrder(buyer, [[product, 4]], { note: " Back door " });
 
     expect(order).toMatchObject({
@@ -30,7 +32,11 @@ describe("totals", () => {
     });
     expect(await supplier.call(api.getOrder, { params: { id: order.id } })).toEqual(order);
     expect(await supplier.all(api.listNotifications)).toMatchObject([
-      { title: "New order from Trattoria Sole", body: `Order ${order.number}: €50.00, for Fri 6 Mar.`, targetId: order.id },
+      {
+        title: "New order from Trattoria Sole",
+        body: `Order ${order.number}: €50.00, for Fri 6 Mar.`,
+        targetId: order.id,
+      },
     ]);
     expect(await buyer.all(api.listNotifications)).toEqual([]);
     await expect.poll(() => [seller, chef].map((each) => each.heard("order:updated").length)).toEqual([1, 1]);
@@ -49,7 +55,10 @@ describe("totals", () => {
   test("lines keep their order, and what the product was when it was ordered", async () => {
     const { supplier, buyer, product } = await openMarket(server);
     const odd = await listProduct(supplier, { name: 'Pâté "{NULL}", \\ 🦆', sku: "007", unit: "g", packSize: 0.125 });
-    const order = await placeOrder(buyer, [[odd, 1], [product, 2]]);
+    const order = await placeOrder(buyer, [
+      [odd, 1],
+      [product, 2],
+    ]);
     await editProduct(supplier, odd, { name: "Terrine", sku: "8", unit: "kg", packSize: 3, priceCents: 9900 });
     expect(await buyer.call(api.getOrder, { params: { id: order.id } })).toMatchObject({
       totalCents: 3750,
@@ -73,7 +82,9 @@ describe("sending twice", () => {
     expect(await supplier.all(api.listOrders)).toHaveLength(1);
     for (const member of [supplier, staff]) {
       expect(await member.all(api.listNotifications)).toHaveLength(1);
-      expect(server.mails.filter((mail) => mail.recipient === member.email && /^New order/.test(mail.subject))).toHaveLength(1);
+      expect(
+        server.mails.filter((mail) => mail.recipient === member.email && /^New order/.test(mail.subject)),
+      ).toHaveLength(1);
     }
   });
 
@@ -104,7 +115,10 @@ describe("what changed since the cart was filled", () => {
     const key = randomUUID();
     expect(await buyer.attempt(api.placeOrder, { body: orderBody([[product, 4]]), key })).toMatchObject({
       status: 409,
-      body: { code: "lines_changed", lines: [{ problem: "changed", name: "Burrata", current: { unitPriceCents: 1300 } }] },
+      body: {
+        code: "lines_changed",
+        lines: [{ problem: "changed", name: "Burrata", current: { unitPriceCents: 1300 } }],
+      },
     });
     expect([await supplier.all(api.listOrders), await supplier.all(api.listNotifications)]).toEqual([[], []]);
     expect((await buyer.call(api.placeOrder, { body: orderBody([[dearer, 4]]), key })).totalCents).toBe(5200);
@@ -121,7 +135,12 @@ describe("what changed since the cart was filled", () => {
     expect((await buyer.attempt(api.placeOrder, { body })).body.lines).toEqual([
       { problem: "unavailable", productId: unlisted.id, name: "Ricotta" },
       { problem: "out_of_stock", productId: soldOut.id, name: "Feta" },
-      { problem: "changed", productId: shrunk.id, name: "Flour", current: { unitPriceCents: 1250, unit: "kg", packSize: 3 } },
+      {
+        problem: "changed",
+        productId: shrunk.id,
+        name: "Flour",
+        current: { unitPriceCents: 1250, unit: "kg", packSize: 3 },
+      },
       { problem: "unavailable", productId: foreign.id, name: null },
     ]);
     expect(await buyer.all(api.listOrders)).toEqual([]);
@@ -147,10 +166,19 @@ describe("refusals", () => {
     const cases = [
       ...[0, 1.5, 10_000, "4"].map((quantity) => [orderBody([[product, quantity]]), "lines.0.quantity"]),
       [orderBody([[product, 1]], { lines: [] }), "lines"],
-      [orderBody([[product, 1], [{ ...product, id: product.id.toUpperCase() }, 2]]), "lines"],
+      [
+        orderBody([
+          [product, 1],
+          [{ ...product, id: product.id.toUpperCase() }, 2],
+        ]),
+        "lines",
+      ],
       [orderBody(Array.from({ length: 501 }, () => [{ ...product, id: randomUUID() }, 1])), "lines"],
       [orderBody([[product, 1]], { note: "x".repeat(1001) }), "note"],
-      ...["2099-02-30", "0000-01-01", "2020-01-01", "soon"].map((requestedDate) => [orderBody([[product, 1]], { requestedDate }), "requestedDate"]),
+      ...["2099-02-30", "0000-01-01", "2020-01-01", "soon"].map((requestedDate) => [
+        orderBody([[product, 1]], { requestedDate }),
+        "requestedDate",
+      ]),
     ];
     for (const [body, field] of cases) {
       const answer = await buyer.attempt(api.placeOrder, { body });
@@ -197,7 +225,9 @@ test("a new order is mailed only to members with order notices on, and names no 
   await server.settle();
 
   const mails = server.mails.filter((mail) => mail.body.includes(order.id));
-  expect(mails).toMatchObject([{ recipient: supplier.email, subject: `New order ${order.number} from Trattoria Sole` }]);
+  expect(mails).toMatchObject([
+    { recipient: supplier.email, subject: `New order ${order.number} from Trattoria Sole` },
+  ]);
   expect(mails[0].body).toContain("4 × Burrata (1 kg): €50.00");
   expect(mails[0].body).not.toMatch(new RegExp(`Marco|${buyer.user.displayName}`));
   expect(await quiet.all(api.listNotifications)).toEqual([]);
@@ -207,13 +237,17 @@ test("the number of statements does not grow with the lines or the page", async 
   const { supplier, buyer } = await openMarket(server);
   // Without mail, the background loops add no statements of their own.
   await supplier.call(api.updateNotificationPrefs, { body: { order: false } });
-  const products = await Promise.all(Array.from({ length: 40 }, (_, n) => listProduct(supplier, { name: `Cheese ${n}` })));
+  const products = await Promise.all(
+    Array.from({ length: 40 }, (_, n) => listProduct(supplier, { name: `Cheese ${n}` })),
+  );
   const counts = [];
   for (const size of [1, 40]) {
     const body = orderBody(products.slice(0, size).map((each) => [each, 1]));
     const params = { id: "" };
     counts.push([
-      await server.countStatements(async () => (params.id = (await buyer.call(api.placeOrder, { body, key: randomUUID() })).id)),
+      await server.countStatements(
+        async () => (params.id = (await buyer.call(api.placeOrder, { body, key: randomUUID() })).id),
+      ),
       await server.countStatements(() => buyer.call(api.getOrder, { params })),
       await server.countStatements(() => buyer.call(api.getReorder, { params })),
       await server.countStatements(() => buyer.call(api.listOrders)),

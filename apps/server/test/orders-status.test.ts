@@ -33,7 +33,9 @@ describe("moves", () => {
       expect(await titlesOf(member)).toEqual([`Order ${order.number} shipped`, `Order ${order.number} accepted`]);
     }
     expect(await titlesOf(supplier)).toEqual(["New order from Trattoria Sole"]);
-    await expect.poll(() => ear.heard("order:updated").map((each) => each.status)).toEqual(["submitted", "accepted", "shipped"]);
+    await expect
+      .poll(() => ear.heard("order:updated").map((each) => each.status))
+      .toEqual(["submitted", "accepted", "shipped"]);
   });
 
   test("whoever tries whatever, an order follows its state diagram and a refusal changes nothing", async () => {
@@ -57,19 +59,26 @@ describe("moves", () => {
     const who = fc.constantFrom("staff", "staff", "staff", ...Object.keys(people));
     const everyMove = (name) => orderMoveNames.map((move) => [name, move]);
     await fc.assert(
-      fc.asyncProperty(fc.array(fc.tuple(who, fc.constantFrom(...orderMoveNames)), { minLength: 12 }), async (tries) => {
-        const order = await placeOrder(buyer, [[product, 1]]);
-        const history = ["submitted"];
-        for (const [name, move] of tries) {
-          const { status } = await attemptMove(people[name], order, move);
-          const legal = allowed.includes(`${name} ${history.at(-1)}>${move}`);
-          expect(legal ? [200] : [403, 404, 409]).toContain(status);
-          history.push(...(legal ? [move] : []));
-        }
-        const after = await reload(buyer, order);
-        expect([after.status, after.events.map((event) => event.status)]).toEqual([history.at(-1), history]);
-      }),
-      { seed: 4, numRuns: 20, examples: [[["viewer", "otherSupplier", "otherCustomer", "staff", "buyer"].flatMap(everyMove)]] },
+      fc.asyncProperty(
+        fc.array(fc.tuple(who, fc.constantFrom(...orderMoveNames)), { minLength: 12 }),
+        async (tries) => {
+          const order = await placeOrder(buyer, [[product, 1]]);
+          const history = ["submitted"];
+          for (const [name, move] of tries) {
+            const { status } = await attemptMove(people[name], order, move);
+            const legal = allowed.includes(`${name} ${history.at(-1)}>${move}`);
+            expect(legal ? [200] : [403, 404, 409]).toContain(status);
+            history.push(...(legal ? [move] : []));
+          }
+          const after = await reload(buyer, order);
+          expect([after.status, after.events.map((event) => event.status)]).toEqual([history.at(-1), history]);
+        },
+      ),
+      {
+        seed: 4,
+        numRuns: 20,
+        examples: [[["viewer", "otherSupplier", "otherCustomer", "staff", "buyer"].flatMap(everyMove)]],
+      },
     );
   });
 
@@ -77,10 +86,16 @@ describe("moves", () => {
     const { supplier, buyer, product } = await openMarket(server);
     for (let round = 0; round < 10; round += 1) {
       const order = await placeOrder(buyer, [[product, 1]]);
-      const answers = await Promise.all([attemptMove(supplier, order, "accepted"), attemptMove(buyer, order, "cancelled")]);
+      const answers = await Promise.all([
+        attemptMove(supplier, order, "accepted"),
+        attemptMove(buyer, order, "cancelled"),
+      ]);
       const [winner, loser] = answers.sort((a, b) => a.status - b.status);
       expect([winner.status, loser.status, loser.body.status]).toEqual([200, 409, winner.body.status]);
-      expect((await reload(buyer, order)).events.map((event) => event.status)).toEqual(["submitted", winner.body.status]);
+      expect((await reload(buyer, order)).events.map((event) => event.status)).toEqual([
+        "submitted",
+        winner.body.status,
+      ]);
     }
     expect([...(await titlesOf(buyer)), ...(await titlesOf(supplier))]).toHaveLength(20);
   });
@@ -92,7 +107,9 @@ describe("moves", () => {
       status: 422,
       body: { fields: { reason: "Tell the customer why." } },
     });
-    expect((await attemptMove(supplier, order, "rejected", "Closed for holidays")).body.rejectReason).toBe("Closed for holidays");
+    expect((await attemptMove(supplier, order, "rejected", "Closed for holidays")).body.rejectReason).toBe(
+      "Closed for holidays",
+    );
     expect((await buyer.all(api.listNotifications))[0].body).toContain("Closed for holidays");
   });
 });
@@ -141,7 +158,11 @@ describe("reading", () => {
   test("a reorder has today's offer beside the old one, and names what is gone", async () => {
     const { supplier, buyer, product } = await openMarket(server);
     const [unlisted, soldOut] = await Promise.all(["Ricotta", "Feta"].map((name) => listProduct(supplier, { name })));
-    const order = await placeOrder(buyer, [[unlisted, 1], [product, 4], [soldOut, 2]]);
+    const order = await placeOrder(buyer, [
+      [unlisted, 1],
+      [product, 4],
+      [soldOut, 2],
+    ]);
     await editProduct(supplier, product, { priceCents: 1300 });
     await editProduct(supplier, unlisted, { active: false });
     await editProduct(supplier, soldOut, { inStock: false });
@@ -160,8 +181,15 @@ test("purchases sum up the standing orders, through parallel orders and cancella
   await moveOrder(buyer, await placeOrder(buyer, [[once, 1]]), "cancelled");
   const orders = await Promise.all(
     carts.map(async (cart, index) => {
-      const order = await placeOrder(buyer, cart.map((each) => [each, 1]));
-      const [member, move] = [[buyer, "cancelled"], [supplier, "accepted"], [supplier, "rejected"]][index % 3];
+      const order = await placeOrder(
+        buyer,
+        cart.map((each) => [each, 1]),
+      );
+      const [member, move] = [
+        [buyer, "cancelled"],
+        [supplier, "accepted"],
+        [supplier, "rejected"],
+      ][index % 3];
       return moveOrder(member, order, move);
     }),
   );
@@ -173,7 +201,12 @@ test("purchases sum up the standing orders, through parallel orders and cancella
       .sort();
     return { productId: id, orderCount: times.length, firstOrderedAt: times[0], lastOrderedAt: times.at(-1) };
   });
-  const stored = await server.newWork().db.select().from(purchases).where(eq(purchases.customerId, buyer.companyId)).orderBy(purchases.productId);
+  const stored = await server
+    .newWork()
+    .db.select()
+    .from(purchases)
+    .where(eq(purchases.customerId, buyer.companyId))
+    .orderBy(purchases.productId);
   expect(stored).toMatchObject(expected.sort((a, b) => (a.productId < b.productId ? -1 : 1)));
   expect(new Set(orders.map((order) => order.number)).size).toBe(orders.length);
 });

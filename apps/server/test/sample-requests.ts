@@ -22,10 +22,19 @@ const byProductId = ({ product }) => ({ params: { productId: product.id } });
 const bySupplierId = ({ supplier }) => ({ params: { supplierId: supplier.companyId } });
 const withBody = (sample, body) => async (market, side) => ({ ...(await sample(market, side)), body });
 
-const onNewComment = async ({ addComment }) => ({ params: { id: (await addComment({ text: secret, private: true })).id } });
-const onNewMember = async ({ server }, side) => ({ params: { id: (await server.colleague(side, "admin")).membershipId } });
+const onNewComment = async ({ addComment }) => ({
+  params: { id: (await addComment({ text: secret, private: true })).id },
+});
+const onNewMember = async ({ server }, side) => ({
+  params: { id: (await server.colleague(side, "admin")).membershipId },
+});
 const newInvitation = ({ next }) => ({ body: { email: `${secret}${next()}@example.com`, role: "admin" } });
-const priceListFile = ({ next }) => ({ body: fileForm(`name,category,unit,pack size,price\nFeta ${next()},Cheese,kg,1,9.50\nFeta ${next()},Cheese,kg,1,8.50\n`, "list.csv") });
+const priceListFile = ({ next }) => ({
+  body: fileForm(
+    `name,category,unit,pack size,price\nFeta ${next()},Cheese,kg,1,9.50\nFeta ${next()},Cheese,kg,1,8.50\n`,
+    "list.csv",
+  ),
+});
 
 async function onNewPriceList(market) {
   const preview = await market.supplier.call(api.uploadPriceList, priceListFile(market));
@@ -57,7 +66,15 @@ export const sampleRequests = {
   async removePasskey({ server, customer }) {
     const { db, now } = server.newWork();
     const id = newId();
-    await db.insert(passkeys).values({ id, userId: customer.userId, credentialId: id, publicKey: "", counter: 0, name: secret, createdAt: now });
+    await db.insert(passkeys).values({
+      id,
+      userId: customer.userId,
+      credentialId: id,
+      publicKey: "",
+      counter: 0,
+      name: secret,
+      createdAt: now,
+    });
     return { params: { id } };
   },
   signOut: none,
@@ -81,7 +98,9 @@ export const sampleRequests = {
   endMembership: onNewMember,
   invite: newInvitation,
   listInvitations: none,
-  revokeInvitation: async (market, side) => ({ params: { id: (await side.call(api.invite, newInvitation(market))).id } }),
+  revokeInvitation: async (market, side) => ({
+    params: { id: (await side.call(api.invite, newInvitation(market))).id },
+  }),
   listOwnInvitations: none,
   async acceptInvitation({ server }, side) {
     const guest = await server.signIn();
@@ -93,7 +112,9 @@ export const sampleRequests = {
   listCategories: () => ({ query: { q: "brie" } }),
   lookUpProducts: ({ product, unlisted }) => ({ body: { ids: [product.id, unlisted.id] } }),
   getProduct: onProduct,
-  createProduct: ({ next }) => ({ body: { name: `Feta ${next()}`, category: "Cheese", unit: "kg", packSize: 1, priceCents: 1 } }),
+  createProduct: ({ next }) => ({
+    body: { name: `Feta ${next()}`, category: "Cheese", unit: "kg", packSize: 1, priceCents: 1 },
+  }),
   updateProduct: async ({ addProduct }) => ({ params: { id: (await addProduct()).id }, body: { priceCents: 2 } }),
   listSuppliers: none,
   getSupplier: onSupplier,
@@ -134,13 +155,19 @@ export const sampleRequests = {
   listProductPosts: onProduct,
   getPost: onPost,
   createPost: () => ({ body: { text: "News" } }),
-  updatePost: ({ post, image, product }) => ({ params: { id: post.id }, body: { text: "Edited", media: [{ url: image.url }], productIds: [product.id] } }),
+  updatePost: ({ post, image, product }) => ({
+    params: { id: post.id },
+    body: { text: "Edited", media: [{ url: image.url }], productIds: [product.id] },
+  }),
   deletePost: async ({ addPost }) => ({ params: { id: (await addPost()).id } }),
   pinPost: withBody(onPost, { pinned: true }),
   setReaction: withBody(onPost, { kind: "fire" }),
   listReactors: onPost,
   listComments: onPost,
-  addComment: ({ post, privateComment }) => ({ params: { id: post.id }, body: { text: secret, parentId: privateComment.id } }),
+  addComment: ({ post, privateComment }) => ({
+    params: { id: post.id },
+    body: { text: secret, parentId: privateComment.id },
+  }),
   listQuestions: onProduct,
   async addQuestion({ customer, product }) {
     const params = { id: product.id };

@@ -18,7 +18,11 @@ export function orderBody(pairs, more = {}) {
     supplierId: pairs[0][0].supplierId,
     requestedDate: farDay,
     note: "",
-    lines: pairs.map(([product, quantity]) => ({ productId: product.id, quantity, unitPriceCents: product.priceCents })),
+    lines: pairs.map(([product, quantity]) => ({
+      productId: product.id,
+      quantity,
+      unitPriceCents: product.priceCents,
+    })),
     ...more,
   };
 }

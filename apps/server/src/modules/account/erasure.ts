@@ -34,7 +34,11 @@ export const eraseUser: Job<{ userId: string }> = {
   async run(work, { userId }) {
     const { db } = work;
     // Checked again under the lock, since the request may have been withdrawn.
-    const [user] = await db.select().from(users).where(and(eq(users.id, userId), isDue(work.now))).for("no key update");
+    const [user] = await db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, userId), isDue(work.now)))
+      .for("no key update");
     if (!user?.email) {
       return;
     }
@@ -49,7 +53,10 @@ export const eraseUser: Job<{ userId: string }> = {
     }
     await db.delete(invitations).where(eq(invitations.email, user.email));
     await db.delete(outbox).where(eq(outbox.recipient, user.email));
-    await db.update(users).set({ email: null, displayName: formerUserName, avatarUrl: null }).where(eq(users.id, userId));
+    await db
+      .update(users)
+      .set({ email: null, displayName: formerUserName, avatarUrl: null })
+      .where(eq(users.id, userId));
     await eraseMailFiles(work.settings, user.email);
   },
 };

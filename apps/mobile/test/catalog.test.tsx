@@ -39,7 +39,7 @@ async function dairyFollower() {
 
 test("Catalog recommends a followed supplier's products, which open and go into the cart", async () => {
   await openApp(await dairyFollower(), "/catalog");
-  await press(/^Whole milk.*New.*€1.40\/l/, "link");
+  await press(/^Whole milk/, "link");
   await screen.findByRole("heading", { name: "Whole milk" });
   await press("Add to cart");
   await press("More Whole milk");

@@ -1,4 +1,5 @@
 import { api } from "@larder/contract";
+import type { Route } from "@playwright/test";
 import { editProduct, listProduct, openMarket, placeOrder } from "../apps/server/test/trade";
 import { loseNextAnswer, openFilledCart } from "./support/carts";
 import { button, expect, expectAccessible, field, shoot, test, text } from "./support/fixtures";
@@ -45,12 +46,17 @@ test("check 11: offline cart", async ({ cast, open }) => {
 test("a new price and an unlisted product must be seen and confirmed", async ({ cast, open }) => {
   const { supplier, buyer, product } = await openMarket(cast);
   const ricotta = await listProduct(supplier, { name: "Ricotta" });
-  const page = await openFilledCart(open, buyer, [[product, 4], [ricotta, 1]]);
+  const page = await openFilledCart(open, buyer, [
+    [product, 4],
+    [ricotta, 1],
+  ]);
   await editProduct(supplier, product, { priceCents: 1300 });
   await editProduct(supplier, ricotta, { active: false });
   await button(page, "Place order").click();
 
-  await expect(page.getByRole("dialog")).toContainText(/4 × Burrata.*Was €12\.50, now €13\.00.*Ricotta.*No longer available/);
+  await expect(page.getByRole("dialog")).toContainText(
+    /4 × Burrata.*Was €12\.50, now €13\.00.*Ricotta.*No longer available/,
+  );
   await expectAccessible(page);
   await shoot(page, "cart-changed");
   expect(await buyer.all(api.listOrders)).toEqual([]);
@@ -88,7 +94,10 @@ test("a lost answer and a restart make one order and one notification", async ({
   expect(await supplier.all(api.listNotifications)).toHaveLength(1);
 });
 
-test("after a lost answer, an edited cart shows the order that exists and keeps only what was added", async ({ cast, open }) => {
+test("after a lost answer, an edited cart shows the order that exists and keeps only what was added", async ({
+  cast,
+  open,
+}) => {
   const { supplier, buyer, product } = await openMarket(cast);
   const page = await openFilledCart(open, buyer, [[product, 4]]);
   await loseNextAnswer(page, "/orders");
@@ -102,7 +111,29 @@ test("after a lost answer, an edited cart shows the order that exists and keeps 
   await button(page, "Cart, 1 item").click();
   await expect(field(page, "Quantity of Burrata")).toHaveValue("2");
   await button(page, "Place order").click();
-  await expect.poll(async () => (await supplier.all(api.listOrders)).map((order) => order.totalCents)).toEqual([2500, 5000]);
+  await expect
+    .poll(async () => (await supplier.all(api.listOrders)).map((order) => order.totalCents))
+    .toEqual([2500, 5000]);
+});
+
+test("a buyer who leaves the cart before the answer comes is told, and stays where they are", async ({
+  cast,
+  open,
+}) => {
+  const { supplier, buyer, product } = await openMarket(cast);
+  const page = await openFilledCart(open, buyer, [[product, 4]]);
+  await editProduct(supplier, product, { priceCents: 1300 });
+  for (const told of [/Your order is not confirmed/, /^Order \d+ placed/]) {
+    const held = new Promise<Route>((resolve) => void page.route("**/api/orders", resolve, { times: 1 }));
+    await button(page, "Place order").click();
+    await button(page, "Back").click();
+    await expect(text(page, "Quick reorder")).toBeVisible();
+    await (await held).continue();
+    await expect(text(page, told)).toBeVisible();
+    await expect(page).toHaveURL(/reorder/);
+    await button(page, /^Cart/).click();
+  }
+  expect(await buyer.all(api.listOrders)).toMatchObject([{ totalCents: 5200 }]);
 });
 
 test("a wrong quantity gets an inline error and stops the order, and totals are exact", async ({ cast, open }) => {
@@ -110,7 +141,10 @@ test("a wrong quantity gets an inline error and stops the order, and totals are 
   const name = "White Alba truffle, first choice, hand-picked in the Langhe hills and brushed";
   const truffle = await listProduct(supplier, { name, priceCents: 250_000 });
   const cans = await listProduct(supplier, { name: "Cola", unit: "can", packSize: 24, priceCents: 1000 });
-  const page = await openFilledCart(open, buyer, [[truffle, 9999], [cans, 3]]);
+  const page = await openFilledCart(open, buyer, [
+    [truffle, 9999],
+    [cans, 3],
+  ]);
   await expect(page.getByTestId("cart-line")).toHaveText([/€24,997,500\.00/, /24 cans.*€30\.00/]);
 
   for (const typed of ["0", "1.5", "10000"]) {
@@ -127,11 +161,19 @@ test("a wrong quantity gets an inline error and stops the order, and totals are 
 
 test("each supplier has its own cart, and its terms are shown but not enforced", async ({ cast, open }) => {
   const { supplier, buyer, product } = await openMarket(cast);
-  const terms = { deliveryDays: [2, 5], cutoffTime: "16:00", minimumOrderCents: 15_000, deliveryArea: "Milan and Monza" };
+  const terms = {
+    deliveryDays: [2, 5],
+    cutoffTime: "16:00",
+    minimumOrderCents: 15_000,
+    deliveryArea: "Milan and Monza",
+  };
   await supplier.call(api.updateCompany, { params: { id: supplier.companyId }, body: terms });
   const baker = await cast.supplier("Panificio Fratelli Longoni di Sesto San Giovanni");
   const bread = await listProduct(baker, { name: "Sourdough", category: "Bakery" });
-  const page = await openFilledCart(open, buyer, [[bread, 1], [product, 4]]);
+  const page = await openFilledCart(open, buyer, [
+    [bread, 1],
+    [product, 4],
+  ]);
 
   await expect(text(page, /€100\.00 below the €150\.00 minimum/)).toBeVisible();
   await expect(text(page, /Tue, Fri · Order by 16:00/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { BackRow } from "@/components/ui/back-row";
 import { Chip, ChipRow } from "@/components/ui/chip";
@@ -20,27 +20,30 @@ type Sending = Pick<Cart, "supplier"> & { requestedDate: string };
 
 export function CartScreen({ supplierId }: { supplierId?: string }): ReactElement {
   const { can } = useActing();
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const carts = Object.values(useCarts((state) => state.carts));
   const [chosenId, setChosenId] = useState(supplierId);
   const cart = carts.find((each) => each.supplier.id === chosenId) ?? carts.at(-1);
-  // It lives here because a placed cart is removed, and its own screen with it.
-  const order = useMutation({
-    mutationFn: ({ supplier, requestedDate }: Sending) => sendCart(supplier, requestedDate),
-  });
-  const sentHere = order.variables?.supplier.id === cart?.supplier.id;
 
-  function handleOutcome(outcome: Outcome): void {
-    if (outcome.kind === "placed" && focused) {
+  // On a slow line the buyer may have left the cart by the time the answer comes.
+  function handleSettled(outcome: Outcome | undefined): void {
+    if (outcome?.kind === "placed") {
       const { id, number } = outcome.order;
-      router.replace({ pathname: "/orders/[id]", params: { id, ...(outcome.earlier && { earlier: "1" }) } });
       showToast(`Order ${number} ${outcome.earlier ? "was already placed" : "placed"}`);
+      if (navigation.isFocused()) {
+        router.replace({ pathname: "/orders/[id]", params: { id, ...(outcome.earlier && { earlier: "1" }) } });
+      }
+    } else if (!navigation.isFocused()) {
+      showToast("Your order is not confirmed. Open the cart to see why.", "error");
     }
   }
 
-  function handleSend(sending: Sending): void {
-    order.mutate(sending, { onSuccess: handleOutcome });
-  }
+  // It lives here because a placed cart is removed, and its own screen with it.
+  const order = useMutation({
+    mutationFn: ({ supplier, requestedDate }: Sending) => sendCart(supplier, requestedDate),
+    onSettled: handleSettled,
+  });
+  const sentHere = order.variables?.supplier.id === cart?.supplier.id;
 
   const header = (
     <>
@@ -85,13 +88,13 @@ export function CartScreen({ supplierId }: { supplierId?: string }): ReactElemen
         header={header}
         sending={order.isPending}
         error={sentHere ? order.error : null}
-        onSend={(requestedDate) => handleSend({ supplier: cart.supplier, requestedDate })}
+        onSend={(requestedDate) => order.mutate({ supplier: cart.supplier, requestedDate })}
       />
       {order.isSuccess && order.data.kind === "changed" && sentHere ? (
         <ChangesDialog
           changes={order.data}
           lines={cart.lines}
-          onConfirm={() => handleSend(order.variables)}
+          onConfirm={() => order.mutate(order.variables)}
           onCancel={order.reset}
         />
       ) : null}

@@ -8,6 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
 import { Text } from "@/components/ui/text";
 import { useActing } from "@/src/features/session";
+import { formatWeekday } from "@/src/lib/dates";
 import { useOnline } from "@/src/lib/online";
 import { failureMessage, hasStatus, isRetryable } from "@/src/lib/request-error";
 import { space } from "@/src/lib/theme";
@@ -46,7 +47,7 @@ export function SupplierCart({ cart, header, sending, error, onSend }: Props): R
   const dayError = day < today ? pastDateMessage : undefined;
   const noteError = newOrder.shape.note.safeParse(note).error?.issues[0]?.message;
   const obstacle = [
-    !online && "You are offline. The cart is saved; order once you are back online.",
+    !online && "You are offline. Your cart is saved for later.",
     lines.some((line) => mistyped[line.productId]) && "Correct the marked quantity to order.",
     dayError && "Choose a new delivery date to order.",
     noteError && "Shorten the note to order.",
@@ -67,7 +68,7 @@ export function SupplierCart({ cart, header, sending, error, onSend }: Props): R
       <View style={styles.checkout}>
         <View>
           <Text variant="small" tone="second">
-            Total without VAT
+            {`${formatWeekday(day)} · without VAT`}
           </Text>
           <Text variant="section" testID="cart-total">
             {formatMoney(total)}
@@ -133,7 +134,6 @@ export function SupplierCart({ cart, header, sending, error, onSend }: Props): R
             />
             <Field
               label="Note for the supplier"
-              placeholder="Back door, before 10:00"
               multiline
               readOnly={sending}
               value={note}
@@ -141,7 +141,7 @@ export function SupplierCart({ cart, header, sending, error, onSend }: Props): R
               onChangeText={(typed) => edit({ note: typed })}
             />
           </Card>
-          <ClearCartButton supplier={supplier} disabled={sending} />
+          <ClearCartButton cart={cart} disabled={sending} />
         </>
       ) : null}
     </Page>
@@ -149,6 +149,6 @@ export function SupplierCart({ cart, header, sending, error, onSend }: Props): R
 }
 
 const styles = StyleSheet.create({
-  checkout: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xl, rowGap: space.sm },
-  place: { flexGrow: 1 },
+  checkout: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md, rowGap: space.sm },
+  place: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -12,9 +12,11 @@ import { QueryPlaceholder } from "@/components/ui/states";
 import { CartButton } from "@/src/features/cart";
 import { useActing } from "@/src/features/session";
 import { formatWeekday } from "@/src/lib/dates";
+import { cachedAnswers } from "@/src/lib/query-client";
 import { useApiQuery } from "@/src/lib/use-api";
 import { OrderActions } from "./components/order-actions";
 import { OrderLines } from "./components/order-lines";
+import { OrderSummaryView } from "./components/order-summary-view";
 import { Timeline } from "./components/timeline";
 import { statusLooks } from "./status-looks";
 
@@ -41,11 +43,24 @@ export function OrderScreen({ id, placedEarlier }: Props): ReactElement {
             message="This order lacks the changes that you made since. Anything you added is still in the cart."
           />
         ) : null}
+        {order ? null : <ListedOrder id={id} />}
         {order ? <OrderDetails order={order} /> : <QueryPlaceholder what="the order" query={query} />}
       </Page>
       {order ? <OrderActions order={order} /> : null}
     </>
   );
+}
+
+/** What the list knew of the order, until the rest arrives. */
+function ListedOrder({ id }: { id: string }): ReactElement | null {
+  const listed = cachedAnswers(api.listOrders)
+    .flatMap((page) => page.items)
+    .find((order) => order.id === id);
+  return listed ? (
+    <Card>
+      <OrderSummaryView order={listed} />
+    </Card>
+  ) : null;
 }
 
 function OrderDetails({ order }: { order: Order }): ReactElement {
@@ -56,7 +71,9 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <Card gap={12}>
         <PageHeading overline={`Order ${order.number}`} title={other.name} />
         {order.rejectReason ? <Notice tone="red" title="Why it was rejected" message={order.rejectReason} /> : null}
-        {other.closedAt && !order.rejectReason ? <Notice tone="grey" message="This company has closed its account." /> : null}
+        {other.closedAt && !order.rejectReason ? (
+          <Notice tone="grey" message="This company has closed its account." />
+        ) : null}
         <Fact icon="calendar" label="Delivery date" value={formatWeekday(order.requestedDate)} />
         <Fact icon="map-pin" label="Deliver to" value={order.customer.address} />
         {order.note ? <Fact icon="message-square" label="Note" value={order.note} /> : null}

@@ -46,7 +46,13 @@ export function ProductsScreen(): ReactElement {
       title="Products"
       trailing={
         mayEdit ? (
-          <Button label="Load price list" icon="upload" variant="outline" size="sm" onPress={() => router.push("/price-list")} />
+          <Button
+            label="Load price list"
+            icon="upload"
+            variant="outline"
+            size="sm"
+            onPress={() => router.push("/price-list")}
+          />
         ) : null
       }
     />
@@ -96,13 +102,22 @@ function OwnProduct({ product, mayEdit }: { product: Product; mayEdit: boolean }
       product={{ ...product, inStock }}
       detail={sku ? `${category} · ${sku}` : category}
       action={
-        mayEdit ? <IconButton icon="edit-2" label={`Edit ${name}`} size="sm" onPress={() => router.push(`/products/${id}/edit`)} /> : null
+        mayEdit ? (
+          <IconButton
+            icon="edit-2"
+            label={`Edit ${name}`}
+            size="sm"
+            onPress={() => router.push(`/products/${id}/edit`)}
+          />
+        ) : null
       }
       control={
         <View style={styles.stock}>
-          <Text aria-hidden variant="small" tone="second">
-            In stock
-          </Text>
+          {inStock ? (
+            <Text aria-hidden variant="small" tone="second">
+              In stock
+            </Text>
+          ) : null}
           <SwitchRow hideLabel label={`${name} in stock`} value={inStock} onChange={(next) => stock.set(id, next)} />
         </View>
       }

@@ -19,16 +19,18 @@ export async function addPurchases({ db }: Work, { customerId, createdAt, lines 
 }
 
 /** The time of the first or last standing order that holds a purchase's product. */
-function standingOrderTime(direction: SQL): SQL {
+function standingOrderTime(supplierId: string, direction: SQL): SQL {
   return sql`(
     select o.created_at from ${orders} o
-    where o.customer_id = ${purchases.customerId} and o.stage <> 'cancelled'
+    where o.customer_id = ${purchases.customerId} and o.supplier_id = ${supplierId} and o.stage <> 'cancelled'
+      and o.created_at between ${purchases.firstOrderedAt} and ${purchases.lastOrderedAt}
       and (select true from ${orderLines} l where l.order_id = o.id and l.product_id = ${purchases.productId})
     order by o.created_at ${direction} limit 1)`;
 }
 
 /** Takes back an order that has just been cancelled or rejected. */
-export async function removePurchases({ db }: Work, { customerId, createdAt, lines }: Order): Promise<void> {
+export async function removePurchases({ db }: Work, order: Order): Promise<void> {
+  const { customerId, supplierId, createdAt, lines } = order;
   const productIds = lines.map((line) => line.productId);
   const ofOrder = and(eq(purchases.customerId, customerId), anyOf(purchases.productId, productIds));
   // Locking apart lets the next statements see the orders of whoever held the rows before.
@@ -44,8 +46,8 @@ export async function removePurchases({ db }: Work, { customerId, createdAt, lin
     .update(purchases)
     .set({
       orderCount: sql`${orderCount} - 1`,
-      firstOrderedAt: sql`case when ${firstOrderedAt} = ${createdAt} then ${standingOrderTime(sql`asc`)} else ${firstOrderedAt} end`,
-      lastOrderedAt: sql`case when ${lastOrderedAt} = ${createdAt} then ${standingOrderTime(sql`desc`)} else ${lastOrderedAt} end`,
+      firstOrderedAt: sql`case when ${firstOrderedAt} = ${createdAt} then ${standingOrderTime(supplierId, sql`asc`)} else ${firstOrderedAt} end`,
+      lastOrderedAt: sql`case when ${lastOrderedAt} = ${createdAt} then ${standingOrderTime(supplierId, sql`desc`)} else ${lastOrderedAt} end`,
     })
     .where(ofOrder);
 }

@@ -21,12 +21,13 @@ export const CartLineRow = memo(function CartLineRow(props: Props): ReactElement
   const { productId, name, quantity, previous } = line;
   return (
     <View testID="cart-line" style={[styles.line, !first && styles.ruled]}>
-      <View style={styles.words}>
-        <Text variant="bold">{name}</Text>
-        <Text variant="small" tone="second">{`${formatMoney(line.unitPriceCents)} · ${packLabel(line)}`}</Text>
-        {previous ? <OfferChange previous={previous} current={line} /> : null}
-      </View>
+      <Text variant="bold">{name}</Text>
+      {previous ? <OfferChange previous={previous} current={line} /> : null}
       <View style={styles.amount}>
+        <View style={styles.figures}>
+          <Text variant="small" tone="second">{`${formatMoney(line.unitPriceCents)} · ${packLabel(line)}`}</Text>
+          <Text variant="leadBold">{formatMoney(lineTotal(line))}</Text>
+        </View>
         <Stepper
           label={name}
           value={quantity}
@@ -36,15 +37,14 @@ export const CartLineRow = memo(function CartLineRow(props: Props): ReactElement
           onRemove={() => setQuantity(supplier, productId, 0)}
           onValidChange={(valid) => onValidChange(productId, valid)}
         />
-        <Text variant="bold">{formatMoney(lineTotal(line))}</Text>
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: space.md, marginHorizontal: space.lg, paddingVertical: 14 },
+  line: { gap: 2, marginHorizontal: space.lg, paddingVertical: 14 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.line },
-  words: { flex: 1, gap: 2 },
-  amount: { alignItems: "center", gap: space.xs },
+  figures: { flex: 1, gap: 2, paddingTop: 2 },
+  amount: { flexDirection: "row", gap: space.md },
 });

@@ -1,11 +1,11 @@
-import type { CompanyBrief } from "@larder/contract";
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { emptyCart } from "../cart-rules";
+import { emptyCart, type Cart } from "../cart-rules";
 import { changeCart } from "../cart-store";
 
-export function ClearCartButton({ supplier, disabled }: { supplier: CompanyBrief; disabled: boolean }): ReactElement {
+export function ClearCartButton({ cart, disabled }: { cart: Cart; disabled: boolean }): ReactElement {
+  const { supplier, unanswered } = cart;
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -13,6 +13,7 @@ export function ClearCartButton({ supplier, disabled }: { supplier: CompanyBrief
       <ConfirmDialog
         visible={asking}
         title={`Empty the cart for ${supplier.name}?`}
+        message={unanswered ? "Your last try may have reached the supplier. Look under Orders." : undefined}
         confirmLabel="Empty cart"
         cancelLabel="Keep it"
         destructive

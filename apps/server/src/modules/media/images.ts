@@ -22,24 +22,17 @@ export async function convertImage(source: string, folder: string, name: string)
   if (width * height > limits.imagePixels) {
     throw invalid({ file: `A picture can have at most ${limits.imagePixels / 1_000_000} megapixels.` });
   }
-  const { data, info } = await original
-    .resize(within(limits.imageLongEdge))
-    .toColourspace("srgb")
-    .raw()
+  const fitted = original.resize(within(limits.imageLongEdge)).toColourspace("srgb");
+  const { data, info } = await (hasAlpha ? fitted.webp({ quality: 85, effort: 2 }) : fitted.jpeg({ quality: 85 }))
     .toBuffer({ resolveWithObject: true })
     .catch(unreadable);
 
-  const pixels = sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
   const url = `/media/${name}.${hasAlpha ? "webp" : "jpg"}`;
-  const versions = [
-    { url, image: hasAlpha ? pixels.clone().webp({ quality: 85, effort: 2 }) : pixels.clone().jpeg({ quality: 85 }) },
-    ...Object.entries(imageSizes).map(([size, edge]) => ({
-      url: sizedUrl(url, size as ImageSize),
-      image: pixels.clone().resize(within(edge)).webp({ quality: 80, effort: 2 }),
-    })),
-  ];
-  for (const version of versions) {
-    await writeFile(path.join(folder, path.basename(version.url)), await version.image.toBuffer());
+  await writeFile(path.join(folder, path.basename(url)), data);
+  // Shrinking while decoding means that the picture's pixels are never all in memory.
+  for (const [size, edge] of Object.entries(imageSizes)) {
+    const file = path.join(folder, path.basename(sizedUrl(url, size as ImageSize)));
+    await sharp(data).resize(within(edge)).webp({ quality: 80, effort: 2 }).toFile(file);
   }
   return { url, kind: "image", width: info.width, height: info.height };
 }

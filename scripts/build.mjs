@@ -24,6 +24,9 @@ async function buildServer(outdir) {
     outdir,
     bundle: true,
     splitting: true,
+    // Node keeps the source in memory, at two bytes a character if any comment is not ASCII.
+    minifyWhitespace: true,
+    legalComments: "linked",
     platform: "node",
     target: "node20",
     format: "esm",

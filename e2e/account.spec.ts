@@ -38,7 +38,10 @@ function newVisit(extra = {}) {
   return { codeVerifier, path: `/handoff?${new URLSearchParams({ code_challenge, state: "s1", ...extra })}` };
 }
 
-test("a user changes their name and photo, which is shrunk before it is sent and keeps its clear ground", async ({ cast, open }) => {
+test("a user changes their name and photo, which is shrunk before it is sent and keeps its clear ground", async ({
+  cast,
+  open,
+}) => {
   const chef = await cast.customer();
   const page = await open(chef, "/account");
   const drawing =

@@ -1,5 +1,17 @@
 import { api, sharePath } from "@larder/contract";
-import { gate, holdAnswers, market, named, publish, rows, say, socketSwitch, stock, storedPhoto, top } from "./support/feed-steps";
+import {
+  gate,
+  holdAnswers,
+  market,
+  named,
+  publish,
+  rows,
+  say,
+  socketSwitch,
+  stock,
+  storedPhoto,
+  top,
+} from "./support/feed-steps";
 import { button, expect, expectAccessible, openTab, shoot, test, text } from "./support/fixtures";
 import { signInByCode } from "./support/steps";
 
@@ -32,7 +44,10 @@ test("a card has a carousel, a viewer, folded text, safe links and products to o
     await stock(dairy, "Fontina d'alpeggio DOP from the summer pastures, quarter wheel", { inStock: false }),
     await stock(dairy, "Cultured butter"),
   ];
-  const media = [{ ...(await storedPhoto(dairy, "#5b7553")), alt: "A wheel on moss" }, await storedPhoto(dairy, "#8a4f3d", 600, 900)];
+  const media = [
+    { ...(await storedPhoto(dairy, "#5b7553")), alt: "A wheel on moss" },
+    await storedPhoto(dairy, "#8a4f3d", 600, 900),
+  ];
   const story = "The herd came down from the high pasture last week, and these are the last wheels of summer milk. ";
   const words = `See alpine.example.com/cave or javascript:alert(1). ${story.repeat(4)}The end.`;
   const post = await publish(dairy, words, { media, productIds: products.map(({ id }) => id) });
@@ -44,7 +59,14 @@ test("a card has a carousel, a viewer, folded text, safe links and products to o
   const card = rows(reader, "post", "The herd");
   const shape = await card.boundingBox();
   pictures.open();
-  await expect.poll(() => card.locator("img").first().evaluate((img: HTMLImageElement) => img.naturalWidth)).toBe(800);
+  await expect
+    .poll(() =>
+      card
+        .locator("img")
+        .first()
+        .evaluate((img: HTMLImageElement) => img.naturalWidth),
+    )
+    .toBe(800);
   expect(await card.boundingBox()).toEqual(shape);
   await expectAccessible(reader);
   await shoot(reader, "feed", [390, 320, 1280]);
@@ -112,7 +134,9 @@ test("New posts never moves the list, and paging shows each post once", async ({
   // A reconnection fetches the whole list again, which must not move it either.
   await line.cut();
   await publish(dairy, "Fresh whey");
-  const refetched = page.waitForResponse(async (answer) => answer.url().includes("/api/feed") && (await answer.text()).includes("Fresh whey"));
+  const refetched = page.waitForResponse(
+    async (answer) => answer.url().includes("/api/feed") && (await answer.text()).includes("Fresh whey"),
+  );
   line.restore();
   await refetched;
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("Fresh whey");
@@ -207,7 +231,10 @@ test("a shared link previews only the supplier, and opens the post after signing
   const page = await open(null, link);
   await expect(page.getByRole("heading")).toHaveText("Alpine Dairy");
   expect(await page.content()).not.toContain("brine");
-  await expect(page.getByRole("link", { name: "Open in the app" })).toHaveAttribute("href", `larder://posts/${post.id}`);
+  await expect(page.getByRole("link", { name: "Open in the app" })).toHaveAttribute(
+    "href",
+    `larder://posts/${post.id}`,
+  );
   await shoot(page, "share-preview");
   await page.getByRole("link", { name: "Open in the browser" }).click();
   await signInByCode(page, cast, colleague.email);
@@ -249,7 +276,10 @@ test("a pinned post leads the supplier's page, and a muted supplier stays in the
   await button(rows(page, "post", "brine"), "Post options").click();
   await button(page, /^Mute posts/).click();
   await expect(page.getByTestId("toast")).toContainText("Muted Alpine Dairy");
-  expect(await chef.call(api.getSupplier, { params: { id: dairy.companyId } })).toMatchObject({ muted: true, following: true });
+  expect(await chef.call(api.getSupplier, { params: { id: dairy.companyId } })).toMatchObject({
+    muted: true,
+    following: true,
+  });
 
   await rows(page, "post", "brine").getByRole("link", { name: "Alpine Dairy" }).click();
   await page.getByRole("tab", { name: "Posts" }).click();
@@ -260,7 +290,10 @@ test("a pinned post leads the supplier's page, and a muted supplier stays in the
 
 test("markup and very long words stay text, inside their cards", async ({ cast, open }) => {
   const markup = '<img src=x onerror="document.title=1"><b>bold</b>';
-  const dairy = await named(await cast.supplier(`${markup} Consorzio dei Produttori di Montagna`), "Maria Annunziata Buonarroti-Castiglione");
+  const dairy = await named(
+    await cast.supplier(`${markup} Consorzio dei Produttori di Montagna`),
+    "Maria Annunziata Buonarroti-Castiglione",
+  );
   const chef = await named(await cast.customer(`${markup} Grand Hotel`), `${markup} Chef`);
   const post = await publish(dairy, `${markup}\n${"Parmigiano".repeat(12)}`);
   const question = await say(chef, post, `${markup} ${"Quanto".repeat(20)}`, { private: true });

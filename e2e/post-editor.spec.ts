@@ -1,5 +1,18 @@
 import { api } from "@larder/contract";
-import { clip, gate, holdAnswers, market, named, photo, pick, publish, rows, socketSwitch, stock, storedPhoto } from "./support/feed-steps";
+import {
+  clip,
+  gate,
+  holdAnswers,
+  market,
+  named,
+  photo,
+  pick,
+  publish,
+  rows,
+  socketSwitch,
+  stock,
+  storedPhoto,
+} from "./support/feed-steps";
 import { button, expect, expectAccessible, field, openTab, shoot, test, text } from "./support/fixtures";
 
 test("check 8: post with media", async ({ cast, open }) => {
@@ -18,7 +31,11 @@ test("check 8: post with media", async ({ cast, open }) => {
   await expect(text(page, "Write something or add a picture.")).toBeVisible();
   await field(page, "Text").fill("Two new wheels 🧀");
   await expect(text(page, "16 / 2,000")).toBeVisible();
-  await pick(page, "Add pictures", [await photo("#5b7553", 3200, 2000), await photo("#8a4f3d", 600, 900), await photo("#345")]);
+  await pick(page, "Add pictures", [
+    await photo("#5b7553", 3200, 2000),
+    await photo("#8a4f3d", 600, 900),
+    await photo("#345"),
+  ]);
 
   await button(page, "Edit picture 3").click();
   await button(page, "Remove picture").click();

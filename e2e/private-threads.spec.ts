@@ -2,7 +2,10 @@ import { api } from "@larder/contract";
 import { market, named, rows, say, send, socketSwitch, stock } from "./support/feed-steps";
 import { button, expect, expectAccessible, field, openTab, shoot, test, text } from "./support/fixtures";
 
-test("a private thread shows to its customer and the supplier, and nothing of it to a rival", async ({ cast, open }) => {
+test("a private thread shows to its customer and the supplier, and nothing of it to a rival", async ({
+  cast,
+  open,
+}) => {
   const { dairy, chef, post } = await market(cast);
   const rival = await named(await cast.customer("Osteria Luna"), "Ida Conti");
   await say(rival, post, "Lovely rind");
@@ -76,7 +79,10 @@ test("Ask the supplier opens a private thread that the customer finds on the pro
   await expect(text(rival, "This thread is gone")).toBeVisible();
 });
 
-test("Needs reply is shared by the team, oldest first, and a customer's reply reopens a thread", async ({ cast, open }) => {
+test("Needs reply is shared by the team, oldest first, and a customer's reply reopens a thread", async ({
+  cast,
+  open,
+}) => {
   const { dairy, chef, post } = await market(cast);
   const rival = await named(await cast.customer("Osteria Luna"), "Ida Conti");
   const product = await stock(dairy);

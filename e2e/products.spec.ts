@@ -18,7 +18,12 @@ test("a supplier adds a product with every field, and sees each mistake beside i
   await button(page, "Add product").click();
   await fillIn(page, { Price: "0", "Pack size": "1.500" });
   await button(page, "Save product").click();
-  for (const message of ["Enter the product's name.", "Choose a category.", "The price must be above zero.", /read two ways/]) {
+  for (const message of [
+    "Enter the product's name.",
+    "Choose a category.",
+    "The price must be above zero.",
+    /read two ways/,
+  ]) {
     await expect(text(page, message)).toBeVisible();
   }
   await expectAccessible(page);
@@ -26,20 +31,42 @@ test("a supplier adds a product with every field, and sees each mistake beside i
 
   await button(page, "Choose a category").click();
   await page.getByRole("radio", { name: "Cheese" }).click();
-  await fillIn(page, { Name: "Taleggio DOP", "Pack size": "0,5", Unit: "kg", Price: "8,5", SKU: "007", Barcode: "8001234567897", Description: "Washed rind." });
+  await fillIn(page, {
+    Name: "Taleggio DOP",
+    "Pack size": "0,5",
+    Unit: "kg",
+    Price: "8,5",
+    SKU: "007",
+    Barcode: "8001234567897",
+    Description: "Washed rind.",
+  });
   await expect(text(page, "For 0.5 kg, without VAT: €17.00/kg.")).toBeVisible();
   const { url } = await choosePhoto(page, "Add pictures");
   await shoot(page, "product-editor");
   await button(page, "Save product").click();
   await expect(text(page, "Product added")).toBeVisible();
   expect(await supplier.all(api.listProducts)).toMatchObject([
-    { name: "Taleggio DOP", category: "Cheese", packSize: 0.5, unit: "kg", priceCents: 850, sku: "007", barcode: "8001234567897", description: "Washed rind.", imageUrls: [url], active: true },
+    {
+      name: "Taleggio DOP",
+      category: "Cheese",
+      packSize: 0.5,
+      unit: "kg",
+      priceCents: 850,
+      sku: "007",
+      barcode: "8001234567897",
+      description: "Washed rind.",
+      imageUrls: [url],
+      active: true,
+    },
   ]);
   await openTab(page, "Products");
   await expect(page.getByTestId("product-entry")).toHaveText([/Taleggio DOP.*€8\.50/]);
 });
 
-test("an edit shows in the list, keeps a colleague's change, and is not dropped without a question", async ({ cast, open }) => {
+test("an edit shows in the list, keeps a colleague's change, and is not dropped without a question", async ({
+  cast,
+  open,
+}) => {
   const supplier = await cast.supplier();
   const product = await listProduct(supplier);
   const page = await open(supplier, "/products");
@@ -70,7 +97,13 @@ test("a product whose answer was lost is saved once, with what was typed since",
 
 test("staff page through and search the list, and switch stock, but cannot edit", async ({ cast, open }) => {
   const supplier = await cast.supplier();
-  await listProduct(supplier, { name: "Aged Parmigiano Reggiano DOP, 36 months, red cow, one eighth of a wheel", packSize: 4.5, priceCents: 14_900, sku: "PR-36-RC", inStock: false });
+  await listProduct(supplier, {
+    name: "Aged Parmigiano Reggiano DOP, 36 months, red cow, one eighth of a wheel",
+    packSize: 4.5,
+    priceCents: 14_900,
+    sku: "PR-36-RC",
+    inStock: false,
+  });
   await Promise.all(Array.from({ length: 55 }, (_, n) => listProduct(supplier, { name: `Cheese ${n + 10}` })));
   const last = await listProduct(supplier, { name: "Yoghurt", category: "Dairy & eggs" });
   const owner = await open(supplier, "/products");

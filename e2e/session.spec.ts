@@ -174,6 +174,8 @@ test("two tabs of one browser share what they save", async ({ cast, open }) => {
   await expect(first.getByRole("heading", { name: "Cart" })).toBeVisible();
   const second = await first.context().newPage();
   await second.goto(`/products/${product.id}`);
-  await button(second, /^Add .*to cart/).first().click();
+  await button(second, /^Add .*to cart/)
+    .first()
+    .click();
   await expect(field(first, `Quantity of ${product.name}`)).toHaveValue("1");
 });

@@ -53,7 +53,10 @@ export const test = base.extend<{ open: Open }, { cast: Cast }>({
         viewport: { width: 390, height: 844 },
         hasTouch: true,
         serviceWorkers: offlineReady ? "allow" : "block",
-        storageState: { cookies: [], origins: [{ origin: cast.url, localStorage: person ? await signedInStorage(person) : [] }] },
+        storageState: {
+          cookies: [],
+          origins: [{ origin: cast.url, localStorage: person ? await signedInStorage(person) : [] }],
+        },
         ...options,
       });
       contexts.push(context);

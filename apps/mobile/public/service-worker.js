@@ -4,7 +4,12 @@ const shell = "/";
 
 self.addEventListener("install", (event) => {
   const requests = [new Request(shell, { cache: "reload" }), ...files];
-  event.waitUntil(caches.open(version).then((cache) => cache.addAll(requests)).then(() => self.skipWaiting()));
+  event.waitUntil(
+    caches
+      .open(version)
+      .then((cache) => cache.addAll(requests))
+      .then(() => self.skipWaiting()),
+  );
 });
 
 self.addEventListener("activate", (event) => {

@@ -12,7 +12,9 @@ test("any mix of taps and answers shows each tap at once, sends one request at a
     const onFailed = jest.fn();
     const write = createInstantWrite({
       send: (_id, value) =>
-        new Promise((resolve, reject) => underWay.push({ answer: () => resolve((server.value = value)), refuse: reject })),
+        new Promise((resolve, reject) =>
+          underWay.push({ answer: () => resolve((server.value = value)), refuse: reject }),
+        ),
       onSaved: (_id, value) => void (cache.value = value),
       onFailed,
     });

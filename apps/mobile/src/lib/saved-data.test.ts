@@ -16,7 +16,8 @@ async function enter(scope) {
 }
 
 const key = (name) => keyOf(api.getOrder, { params: { id: name } }, "one");
-const fetched = (name, data, saved?) => queryClient.fetchQuery({ queryKey: key(name), queryFn: () => data, meta: { saved } });
+const fetched = (name, data, saved?) =>
+  queryClient.fetchQuery({ queryKey: key(name), queryFn: () => data, meta: { saved } });
 const cacheText = async () => [...(await readStored("larder.cache."))].flat().join("");
 const untilSaved = (name) => waitFor(async () => expect((await cacheText()).includes(`"${name}"`)).toBe(true));
 

@@ -1,7 +1,20 @@
 import fc from "fast-check";
 import { cutPieces, openingOf, splitLinks } from "./text-pieces";
 
-const fragments = ["https://", "javascript:", "file:///", "www.", "example.com", "@", "/a?b=1", "\\", "<b>", " ", "\n", "🧀"];
+const fragments = [
+  "https://",
+  "javascript:",
+  "file:///",
+  "www.",
+  "example.com",
+  "@",
+  "/a?b=1",
+  "\\",
+  "<b>",
+  " ",
+  "\n",
+  "🧀",
+];
 const typed = fc
   .array(fc.oneof(fc.constantFrom(...fragments), fc.string({ unit: "grapheme" })), { maxLength: 120, size: "max" })
   .map((parts) => parts.join(""));

@@ -31,7 +31,12 @@ export function DeletionBox({ user }: { user: User }): ReactElement {
       </Text>
       <WriteError error={withdraw.error} onRetry={withdraw.retry} />
       {due ? (
-        <Button label="Keep my account" variant="outline" busy={withdraw.isPending} onPress={() => withdraw.mutate({})} />
+        <Button
+          label="Keep my account"
+          variant="outline"
+          busy={withdraw.isPending}
+          onPress={() => withdraw.mutate({})}
+        />
       ) : (
         <Button label="Request data deletion" variant="danger" onPress={() => setTyped("")} />
       )}
@@ -62,5 +67,12 @@ export function DeletionBox({ user }: { user: User }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.sm, padding: space.lg, borderRadius: radii.lg, borderWidth: 1, borderColor: colors.redBorder, backgroundColor: colors.redWash },
+  box: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.redBorder,
+    backgroundColor: colors.redWash,
+  },
 });

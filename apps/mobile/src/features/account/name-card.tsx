@@ -44,11 +44,22 @@ export function NameCard(): ReactElement {
         control={form.control}
         name="avatarUrl"
         render={({ field, fieldState }) => (
-          <PictureField label="Photo" value={field.value} error={fieldState.error?.message} onChange={field.onChange} onBusyChange={setUploading} />
+          <PictureField
+            label="Photo"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+            onBusyChange={setUploading}
+          />
         )}
       />
       <WriteError error={save.formError} onRetry={handleSubmit} />
-      <Button label={save.isPending ? "Saving…" : "Save changes"} busy={save.isPending} disabled={!isDirty || uploading} onPress={handleSubmit} />
+      <Button
+        label={save.isPending ? "Saving…" : "Save changes"}
+        busy={save.isPending}
+        disabled={!isDirty || uploading}
+        onPress={handleSubmit}
+      />
       {guard.dialog}
     </Card>
   );

@@ -19,7 +19,10 @@ export function PasskeysCard(): ReactElement {
   const { user } = useActing();
   const passkeys = useApiQuery(api.listPasskeys);
   const [removing, setRemoving] = useState<Passkey | null>(null);
-  const remove = useApiMutation(api.removePasskey, { invalidates: [api.listPasskeys], onSuccess: () => setRemoving(null) });
+  const remove = useApiMutation(api.removePasskey, {
+    invalidates: [api.listPasskeys],
+    onSuccess: () => setRemoving(null),
+  });
   const add = useMutation({
     mutationFn: () => createPasskey(user.email),
     onSuccess: (added) => added && showToast("Passkey added"),
@@ -42,7 +45,14 @@ export function PasskeysCard(): ReactElement {
           icon="key"
           title={passkey.name}
           detail={`Added ${formatDay(passkey.createdAt)} · ${passkey.lastUsedAt ? `last used ${formatDay(passkey.lastUsedAt)}` : "not used yet"}`}
-          trailing={<IconButton icon="trash-2" label={`Remove ${passkey.name}`} size="sm" onPress={() => handleRemove(passkey)} />}
+          trailing={
+            <IconButton
+              icon="trash-2"
+              label={`Remove ${passkey.name}`}
+              size="sm"
+              onPress={() => handleRemove(passkey)}
+            />
+          }
         />
       )) ?? <QueryPlaceholder what="passkeys" query={passkeys} />}
       <WriteError error={add.error} onRetry={add.mutate} />

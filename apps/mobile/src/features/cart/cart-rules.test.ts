@@ -23,7 +23,9 @@ test("a reorder sets its own quantities, keeps other lines, and is harmless twic
 test("a second price change is shown against the price last seen, and the cart can still be stored", () => {
   const cart = [1300, 1400].reduce(
     (before, unitPriceCents) =>
-      withProblems(before, [{ problem: "changed", productId: "burrata", name: "burrata", current: { ...offer, unitPriceCents } }]),
+      withProblems(before, [
+        { problem: "changed", productId: "burrata", name: "burrata", current: { ...offer, unitPriceCents } },
+      ]),
     cartOf({ burrata: 4 }),
   );
   expect(cart.lines).toMatchObject([{ quantity: 4, unitPriceCents: 1400, previous: { unitPriceCents: 1300 } }]);

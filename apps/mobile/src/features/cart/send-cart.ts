@@ -13,7 +13,13 @@ export type Outcome =
   { kind: "placed"; order: Order; earlier: boolean } | ({ kind: "changed" } & Changes);
 
 /** The routes whose answers depend on what the company has bought. */
-const purchaseReaders = [api.listUsualProducts, api.listRecommendations, api.listProducts, api.getProduct, api.listCategories];
+const purchaseReaders = [
+  api.listUsualProducts,
+  api.listRecommendations,
+  api.listProducts,
+  api.getProduct,
+  api.listCategories,
+];
 
 function placed(supplier: CompanyBrief, order: Order, earlier: boolean): Outcome {
   changeCart(supplier, (cart) => withoutOrdered(cart, order));

@@ -22,7 +22,10 @@ import { InvitationsCard, MembersCard } from "./team-cards";
 const LONG_NAME = 28;
 
 function refresh(): Promise<unknown> {
-  return Promise.allSettled([refreshSession(), invalidate(api.listMembers, api.listInvitations, api.listOwnInvitations)]);
+  return Promise.allSettled([
+    refreshSession(),
+    invalidate(api.listMembers, api.listInvitations, api.listOwnInvitations),
+  ]);
 }
 
 export function CompanyScreen(): ReactElement {
@@ -31,7 +34,13 @@ export function CompanyScreen(): ReactElement {
     <Page onRefresh={refresh}>
       <TopBarSlot>
         {can("manageCompany") ? (
-          <Button label="Edit profile" icon="edit-2" variant="wash" size="sm" onPress={() => router.push("/company/edit")} />
+          <Button
+            label="Edit profile"
+            icon="edit-2"
+            variant="wash"
+            size="sm"
+            onPress={() => router.push("/company/edit")}
+          />
         ) : null}
       </TopBarSlot>
       <Card gap={12}>
@@ -57,7 +66,12 @@ export function CompanyScreen(): ReactElement {
       <InvitationOffers />
       {can("supplier") ? (
         <Card padding={12}>
-          <Row icon="users" title="Followers" detail="The customers who follow you" onPress={() => router.push("/followers")} />
+          <Row
+            icon="users"
+            title="Followers"
+            detail="The customers who follow you"
+            onPress={() => router.push("/followers")}
+          />
         </Card>
       ) : null}
       <MembersCard />
@@ -71,9 +85,13 @@ function DeliveryFacts({ company }: { company: Company }): ReactElement {
   return (
     <>
       {deliveryArea ? <Fact icon="truck" label="Delivery area" value={deliveryArea} /> : null}
-      {deliveryDays.length > 0 ? <Fact icon="calendar" label="Delivery days" value={formatWeekdays(deliveryDays)} /> : null}
+      {deliveryDays.length > 0 ? (
+        <Fact icon="calendar" label="Delivery days" value={formatWeekdays(deliveryDays)} />
+      ) : null}
       {cutoffTime ? <Fact icon="clock" label="Order cut-off" value={cutoffTime} /> : null}
-      {minimumOrderCents ? <Fact icon="shopping-cart" label="Minimum order" value={formatMoney(minimumOrderCents)} /> : null}
+      {minimumOrderCents ? (
+        <Fact icon="shopping-cart" label="Minimum order" value={formatMoney(minimumOrderCents)} />
+      ) : null}
     </>
   );
 }

@@ -73,7 +73,14 @@ export function EditCompanyScreen(): ReactElement {
             render={({ field }) => <DayPicker days={field.value ?? []} onChange={field.onChange} />}
           />
           <FormField control={control} name="cutoffTime" label="Order cut-off" help="A time of day, such as 16:30." />
-          <FormField control={control} name="minimumOrderCents" label="Minimum order" prefix="€" inputMode="decimal" help="Without VAT." />
+          <FormField
+            control={control}
+            name="minimumOrderCents"
+            label="Minimum order"
+            prefix="€"
+            inputMode="decimal"
+            help="Without VAT."
+          />
         </Card>
       ) : null}
       <WriteError error={save.formError} onRetry={handleSubmit} />
@@ -97,7 +104,14 @@ function DayPicker({ days, onChange }: { days: number[]; onChange: (days: number
         {weekdayNames.map((name, index) => {
           const day = index + 1;
           const chosen = days.includes(day);
-          return <Chip key={name} label={name} selected={chosen} onPress={() => onChange(chosen ? days.filter((other) => other !== day) : [...days, day])} />;
+          return (
+            <Chip
+              key={name}
+              label={name}
+              selected={chosen}
+              onPress={() => onChange(chosen ? days.filter((other) => other !== day) : [...days, day])}
+            />
+          );
         })}
       </View>
     </FieldFrame>

@@ -39,7 +39,13 @@ export function InviteSheet({ visible, onClose }: Props): ReactElement {
       footer={
         <>
           <WriteError error={invite.formError} onRetry={handleSubmit} />
-          <FormActions submitLabel="Send invitation" busyLabel="Sending…" busy={invite.isPending} onSubmit={handleSubmit} onCancel={onClose} />
+          <FormActions
+            submitLabel="Send invitation"
+            busyLabel="Sending…"
+            busy={invite.isPending}
+            onSubmit={handleSubmit}
+            onCancel={onClose}
+          />
         </>
       }
     >

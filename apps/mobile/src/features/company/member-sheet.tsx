@@ -31,7 +31,10 @@ export function MemberSheet({ member: { id, user, role: savedRole }, onClose }: 
     invalidates,
     onSuccess: (saved) => finish(`${user.displayName}'s role is now ${roleNames[saved.role].toLowerCase()}`),
   });
-  const remove = useApiMutation(api.endMembership, { invalidates, onSuccess: () => finish(`${user.displayName} was removed`) });
+  const remove = useApiMutation(api.endMembership, {
+    invalidates,
+    onSuccess: () => finish(`${user.displayName} was removed`),
+  });
 
   return (
     <Sheet

@@ -6,17 +6,38 @@ import { Card } from "@/components/ui/card";
 import { FormField } from "@/components/ui/form-field";
 import { PictureField } from "@/src/features/media";
 
-type Values = Pick<z.input<typeof companyProfile>, "name" | "vatNumber" | "address" | "phone" | "description" | "logoUrl">;
+type Values = Pick<
+  z.input<typeof companyProfile>,
+  "name" | "vatNumber" | "address" | "phone" | "description" | "logoUrl"
+>;
 
 /** The fields that setting up and editing a company share. It needs a `FormProvider`. */
-export function ProfileFields({ onUploadingChange }: { onUploadingChange: (uploading: boolean) => void }): ReactElement {
+export function ProfileFields({
+  onUploadingChange,
+}: {
+  onUploadingChange: (uploading: boolean) => void;
+}): ReactElement {
   const { control, setFocus } = useFormContext<Values>();
   const logo = useController({ control, name: "logoUrl" });
-  const leadsTo = (next: keyof Values) => ({ enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false, onSubmitEditing: () => setFocus(next) }) as const;
+  const leadsTo = (next: keyof Values) =>
+    ({
+      enterKeyHint: "next",
+      submitBehavior: "submit",
+      blurOnSubmit: false,
+      onSubmitEditing: () => setFocus(next),
+    }) as const;
 
   return (
     <Card padding={20} gap={16}>
-      <FormField control={control} name="name" label="Company name" required autoCapitalize="words" autoComplete="organization" {...leadsTo("vatNumber")} />
+      <FormField
+        control={control}
+        name="name"
+        label="Company name"
+        required
+        autoCapitalize="words"
+        autoComplete="organization"
+        {...leadsTo("vatNumber")}
+      />
       <FormField
         control={control}
         name="vatNumber"
@@ -27,7 +48,14 @@ export function ProfileFields({ onUploadingChange }: { onUploadingChange: (uploa
         help="8 to 15 letters and digits."
         {...leadsTo("address")}
       />
-      <FormField control={control} name="address" label="Address" required autoComplete="street-address" {...leadsTo("phone")} />
+      <FormField
+        control={control}
+        name="address"
+        label="Address"
+        required
+        autoComplete="street-address"
+        {...leadsTo("phone")}
+      />
       <FormField
         control={control}
         name="phone"

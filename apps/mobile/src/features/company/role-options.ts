@@ -5,7 +5,8 @@ import { roleNames, type Acting } from "@/src/features/session";
 function describe(role: Role, type: CompanyType): string {
   return {
     owner: "Does all that an admin does, and names other owners",
-    admin: type === "customer" ? "Orders, and manages the profile and team" : "Manages products, the profile and the team",
+    admin:
+      type === "customer" ? "Orders, and manages the profile and team" : "Manages products, the profile and the team",
     buyer: "Places orders and follows suppliers",
     staff: "Handles orders, stock, posts and replies",
     viewer: "Reads, comments and reacts, but cannot order",

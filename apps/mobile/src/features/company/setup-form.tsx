@@ -14,8 +14,18 @@ import { useApiMutation } from "@/src/lib/use-api";
 import { ProfileFields } from "./profile-fields";
 
 const typeOptions: ChoiceOption<CompanyType>[] = [
-  { value: "customer", label: companyTypeNames.customer, detail: "A restaurant, hotel or caterer that orders", icon: "restaurant" },
-  { value: "supplier", label: companyTypeNames.supplier, detail: "A producer or wholesaler that delivers", icon: "truck" },
+  {
+    value: "customer",
+    label: companyTypeNames.customer,
+    detail: "A restaurant, hotel or caterer that orders",
+    icon: "restaurant",
+  },
+  {
+    value: "supplier",
+    label: companyTypeNames.supplier,
+    detail: "A producer or wholesaler that delivers",
+    icon: "truck",
+  },
 ];
 
 const blank = { name: "", vatNumber: "", address: "", phone: "", description: "", logoUrl: null };
@@ -43,7 +53,12 @@ export function SetupForm({ askBeforeLeaving = false }: { askBeforeLeaving?: boo
   return (
     <FormProvider {...form}>
       <FieldFrame label="Company type" required error={typeError} help="This cannot be changed later.">
-        <ChoiceList label="Company type" options={typeOptions} value={type.field.value} onChange={type.field.onChange} />
+        <ChoiceList
+          label="Company type"
+          options={typeOptions}
+          value={type.field.value}
+          onChange={type.field.onChange}
+        />
       </FieldFrame>
       {type.field.value ? (
         <>

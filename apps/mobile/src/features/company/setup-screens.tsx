@@ -32,7 +32,11 @@ export function NewCompanyScreen(): ReactElement {
   return (
     <Page>
       <BackRow fallback="/company" />
-      <PageHeading overline="New company" title="Set up your company" detail="You will be its owner, and can switch between your companies." />
+      <PageHeading
+        overline="New company"
+        title="Set up your company"
+        detail="You will be its owner, and can switch between your companies."
+      />
       <SetupForm askBeforeLeaving />
     </Page>
   );

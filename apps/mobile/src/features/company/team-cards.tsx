@@ -44,7 +44,13 @@ export function MembersCard(): ReactElement {
       }) ?? <QueryPlaceholder what="members" query={query} />}
       <ShowMore what="members" query={query} />
       {acting.can("manageCompany") ? (
-        <Button label="Invite member" icon="user-plus" variant="wash" onPress={() => setInviting(true)} style={styles.invite} />
+        <Button
+          label="Invite member"
+          icon="user-plus"
+          variant="wash"
+          onPress={() => setInviting(true)}
+          style={styles.invite}
+        />
       ) : null}
       <InviteSheet visible={inviting} onClose={() => setInviting(false)} />
       {opened ? <MemberSheet member={opened} onClose={() => setOpened(null)} /> : null}
@@ -65,7 +71,10 @@ export function InvitationsCard(): ReactElement | null {
   const query = useApiPages(api.listInvitations, { query: { limit: 10 } });
   const invitations = query.data?.pages.flatMap((page) => page.items) ?? [];
   const [revoking, setRevoking] = useState<Invitation | null>(null);
-  const revoke = useApiMutation(api.revokeInvitation, { invalidates: [api.listInvitations], onSuccess: () => setRevoking(null) });
+  const revoke = useApiMutation(api.revokeInvitation, {
+    invalidates: [api.listInvitations],
+    onSuccess: () => setRevoking(null),
+  });
 
   function handleRevoke(invitation: Invitation): void {
     revoke.reset();
@@ -88,7 +97,12 @@ export function InvitationsCard(): ReactElement | null {
               </View>
             </View>
             {status === "pending" && managed.includes(role) ? (
-              <IconButton icon="x" label={`Revoke invitation to ${email}`} size="sm" onPress={() => handleRevoke(invitation)} />
+              <IconButton
+                icon="x"
+                label={`Revoke invitation to ${email}`}
+                size="sm"
+                onPress={() => handleRevoke(invitation)}
+              />
             ) : null}
           </View>
         );
@@ -113,7 +127,13 @@ export function InvitationsCard(): ReactElement | null {
 
 function ShowMore({ what, query }: { what: string; query: UseInfiniteQueryResult }): ReactElement | null {
   return query.hasNextPage ? (
-    <Button label={`Show more ${what}`} variant="plain" size="sm" busy={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+    <Button
+      label={`Show more ${what}`}
+      variant="plain"
+      size="sm"
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
   ) : null;
 }
 

@@ -39,7 +39,10 @@ export async function pickImages(limit: number): Promise<Picked> {
 }
 
 /** Re-encodes, which also converts HEIC, at no more than the long-edge limit. */
-export async function shrinkImage(source: Parameters<typeof ImageManipulator.manipulate>[0], format = SaveFormat.JPEG): Promise<LocalImage> {
+export async function shrinkImage(
+  source: Parameters<typeof ImageManipulator.manipulate>[0],
+  format = SaveFormat.JPEG,
+): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(source);
   // Measured after decoding, because a picker's width and height can ignore the photo's orientation.
   let image = await context.renderAsync();
@@ -51,5 +54,11 @@ export async function shrinkImage(source: Parameters<typeof ImageManipulator.man
   const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
   image.release();
   context.release();
-  return { uri: saved.uri, width: saved.width, height: saved.height, name: `photo.${format}`, mimeType: `image/${format}` };
+  return {
+    uri: saved.uri,
+    width: saved.width,
+    height: saved.height,
+    name: `photo.${format}`,
+    mimeType: `image/${format}`,
+  };
 }

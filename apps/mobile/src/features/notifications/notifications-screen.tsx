@@ -37,7 +37,13 @@ export function NotificationsScreen(): ReactElement {
         what="notifications"
         keyExtractor={(notification) => notification.id}
         renderItem={({ item }) => <NotificationCard notification={item} />}
-        header={<PageHeading overline="Inbox" title="Notifications" detail={notifications.data?.pages[0]?.items.length ? summary : undefined} />}
+        header={
+          <PageHeading
+            overline="Inbox"
+            title="Notifications"
+            detail={notifications.data?.pages[0]?.items.length ? summary : undefined}
+          />
+        }
         empty={<Empty icon="bell" title="No notifications yet" message={whatArrives[company.type]} />}
       />
     </>

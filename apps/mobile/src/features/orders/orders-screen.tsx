@@ -16,7 +16,12 @@ import { OrderSummaryView } from "./components/order-summary-view";
 
 type Filter = OrderStage | "all";
 
-const filterNames: Record<Filter, string> = { all: "All", open: "Open", delivered: "Delivered", cancelled: "Cancelled" };
+const filterNames: Record<Filter, string> = {
+  all: "All",
+  open: "Open",
+  delivered: "Delivered",
+  cancelled: "Cancelled",
+};
 
 export function OrdersScreen(): ReactElement {
   const { can } = useActing();
@@ -44,7 +49,13 @@ export function OrdersScreen(): ReactElement {
               title="Orders"
               trailing={
                 can("customer") ? (
-                  <Button label="Quick reorder" icon="repeat" variant="wash" size="sm" onPress={() => router.push("/reorder")} />
+                  <Button
+                    label="Quick reorder"
+                    icon="repeat"
+                    variant="wash"
+                    size="sm"
+                    onPress={() => router.push("/reorder")}
+                  />
                 ) : null
               }
             />

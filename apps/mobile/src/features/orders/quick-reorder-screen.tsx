@@ -78,7 +78,12 @@ function PastOrders({ header }: ListProps): ReactElement {
         </Card>
       )}
       empty={
-        <Empty icon="repeat" title="Nothing to reorder yet" message="Once you have ordered, one tap here fills the cart again." action={browse} />
+        <Empty
+          icon="repeat"
+          title="Nothing to reorder yet"
+          message="Once you have ordered, one tap here fills the cart again."
+          action={browse}
+        />
       }
     />
   );
@@ -94,7 +99,14 @@ function Favorites({ header }: ListProps): ReactElement {
       renderItem={({ item }) => (
         <ProductEntry product={item} detail={item.supplier.name} control={<AddToCart product={item} />} />
       )}
-      empty={<Empty icon="heart" title="No favorites yet" message="Tap the heart on a product to keep it here." action={browse} />}
+      empty={
+        <Empty
+          icon="heart"
+          title="No favorites yet"
+          message="Tap the heart on a product to keep it here."
+          action={browse}
+        />
+      }
     />
   );
 }

@@ -44,5 +44,12 @@ export function ProductEntry({ product, detail, control, action }: Props): React
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, paddingBottom: space.sm },
   foot: { flexDirection: "row", alignItems: "center", gap: space.md },
-  price: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm, rowGap: space.xs },
+  price: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
 });

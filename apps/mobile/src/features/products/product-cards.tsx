@@ -1,4 +1,12 @@
-import { api, categoryKey, formatBasePrice, limits, packLabel, standardCategories, standardUnits } from "@larder/contract";
+import {
+  api,
+  categoryKey,
+  formatBasePrice,
+  limits,
+  packLabel,
+  standardCategories,
+  standardUnits,
+} from "@larder/contract";
 import type { ReactElement, ReactNode } from "react";
 import { Controller, useWatch, type Control } from "react-hook-form";
 import { Card } from "@/components/ui/card";
@@ -23,19 +31,36 @@ const switches = [
 /** Every field of a product. */
 export function ProductCards({ control, scanButton, onUploadingChange }: Props): ReactElement {
   const used = useApiQuery(api.listCategories).data?.items ?? [];
-  const categories = [...standardCategories, ...used.filter(({ key }) => !standardKeys.has(key)).map(({ name }) => name)];
+  const categories = [
+    ...standardCategories,
+    ...used.filter(({ key }) => !standardKeys.has(key)).map(({ name }) => name),
+  ];
   return (
     <>
       <Card padding={20} gap={16}>
         <FormField control={control} name="name" label="Name" required />
         <SuggestingField control={control} name="category" label="Category" suggestions={categories} />
-        <FormField control={control} name="packSize" label="Pack size" required inputMode="decimal" help="How much of the unit one pack holds." />
+        <FormField
+          control={control}
+          name="packSize"
+          label="Pack size"
+          required
+          inputMode="decimal"
+          help="How much of the unit one pack holds."
+        />
         <SuggestingField control={control} name="unit" label="Unit" suggestions={standardUnits} />
         <PriceField control={control} />
       </Card>
       <Card padding={20} gap={16}>
         <FormField control={control} name="sku" label="SKU" autoCapitalize="none" autoCorrect={false} />
-        <FormField control={control} name="barcode" label="Barcode" autoCapitalize="none" autoCorrect={false} trailing={scanButton} />
+        <FormField
+          control={control}
+          name="barcode"
+          label="Barcode"
+          autoCapitalize="none"
+          autoCorrect={false}
+          trailing={scanButton}
+        />
         <FormField control={control} name="description" label="Description" multiline />
         <Controller
           control={control}
@@ -71,5 +96,7 @@ function PriceField({ control }: Bound): ReactElement {
   const priced = pricing.safeParse(useWatch({ control })).data;
   const perBase = priced && formatBasePrice(priced);
   const help = `For ${priced ? packLabel(priced) : "one pack"}, without VAT${perBase ? `: ${perBase}` : ""}.`;
-  return <FormField control={control} name="priceCents" label="Price" required prefix="€" inputMode="decimal" help={help} />;
+  return (
+    <FormField control={control} name="priceCents" label="Price" required prefix="€" inputMode="decimal" help={help} />
+  );
 }

@@ -30,7 +30,11 @@ function listedProduct(id: string): Product | undefined {
 /** Edits the product `id`, or without one adds a product, starting from a scanned `barcode`. */
 export function ProductEditorScreen({ id = "", barcode }: { id?: string; barcode?: string }): ReactElement {
   const mayEdit = useActing().can("editProducts");
-  const query = useApiQuery(api.getProduct, { params: { id } }, { enabled: mayEdit && id !== "", placeholder: () => listedProduct(id) });
+  const query = useApiQuery(
+    api.getProduct,
+    { params: { id } },
+    { enabled: mayEdit && id !== "", placeholder: () => listedProduct(id) },
+  );
   if (mayEdit && (!id || query.data)) {
     return <Editor product={query.data} barcode={barcode} />;
   }
@@ -49,7 +53,10 @@ export function ProductEditorScreen({ id = "", barcode }: { id?: string; barcode
 function Editor({ product, barcode = "" }: { product: Product | undefined; barcode?: string }): ReactElement {
   const form = useSchemaForm(productForm, product ? toTyped(product) : { ...blankProduct, barcode });
   // Reading dirtyFields makes the form track them, which keepDirtyValues needs.
-  const { formState: { dirtyFields }, reset } = form;
+  const {
+    formState: { dirtyFields },
+    reset,
+  } = form;
   const dirty = Object.keys(dirtyFields).length > 0;
   const guard = useDiscardGuard(dirty);
   const [idempotencyKey] = useState(newRequestKey);

@@ -38,7 +38,9 @@ export function SuggestingField({ control, name, label, suggestions }: Props): R
         required
         placeholder="Choose or type"
         autoCapitalize={name === "unit" ? "none" : "sentences"}
-        trailing={<IconButton icon="chevron-down" label={`Choose a ${name}`} variant="plain" tone="blue" onPress={handleOpen} />}
+        trailing={
+          <IconButton icon="chevron-down" label={`Choose a ${name}`} variant="plain" tone="blue" onPress={handleOpen} />
+        }
       />
       <Sheet visible={open} title={label} subtitle="Or close this and type your own" onClose={() => setOpen(false)}>
         <ChoiceList

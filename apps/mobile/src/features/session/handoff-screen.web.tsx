@@ -23,7 +23,9 @@ type Visit = z.output<typeof visitQuery>;
  * only, and returns to the app's fixed address with a one-use code.
  */
 export function HandoffScreen(): ReactElement {
-  const [visit] = useState(() => visitQuery.safeParse(Object.fromEntries(new URLSearchParams(window.location.search))).data);
+  const [visit] = useState(
+    () => visitQuery.safeParse(Object.fromEntries(new URLSearchParams(window.location.search))).data,
+  );
   const [session, setSession] = useState<(SignedIn & { method: SignInMethod }) | null>(null);
 
   if (!visit) {
@@ -33,12 +35,16 @@ export function HandoffScreen(): ReactElement {
     return (
       <SignInScreen
         email={visit.login_hint}
-        lead={visit.intent ? "Confirm that it is you, then add the passkey." : "Sign in here to continue in the Larder app."}
+        lead={
+          visit.intent ? "Confirm that it is you, then add the passkey." : "Sign in here to continue in the Larder app."
+        }
         onSignedIn={(signedIn, method) => setSession({ ...signedIn, method })}
       />
     );
   }
-  return <ReturnStep visit={visit} session={session} offersPasskey={Boolean(visit.intent) || session.method === "code"} />;
+  return (
+    <ReturnStep visit={visit} session={session} offersPasskey={Boolean(visit.intent) || session.method === "code"} />
+  );
 }
 
 type ReturnProps = { visit: Visit; session: SignedIn; offersPasskey: boolean };
@@ -67,8 +73,18 @@ function ReturnStep({ visit, session, offersPasskey }: ReturnProps): ReactElemen
     <WelcomeCard title={add.data ? "Passkey added" : "You are signed in"} lead={session.user.email}>
       <WriteError error={add.error} onRetry={add.mutate} />
       <WriteError error={finish.error} onRetry={handleReturn} />
-      {visit.intent && adding ? null : <Button label="Continue in the app" busy={finish.isPending} onPress={handleReturn} />}
-      {adding ? <Button label="Add passkey" icon="key" variant={visit.intent ? "solid" : "wash"} busy={add.isPending} onPress={add.mutate} /> : null}
+      {visit.intent && adding ? null : (
+        <Button label="Continue in the app" busy={finish.isPending} onPress={handleReturn} />
+      )}
+      {adding ? (
+        <Button
+          label="Add passkey"
+          icon="key"
+          variant={visit.intent ? "solid" : "wash"}
+          busy={add.isPending}
+          onPress={add.mutate}
+        />
+      ) : null}
     </WelcomeCard>
   );
 }

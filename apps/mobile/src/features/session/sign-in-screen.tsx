@@ -28,7 +28,12 @@ export function SignInScreen({ email = "", lead = pitch, onSignedIn = beginSessi
   return step.sent ? (
     <CodeStep email={step.email} onSignedIn={onSignedIn} onBack={() => setStep({ ...step, sent: false })} />
   ) : (
-    <EmailStep email={step.email} lead={lead} onSignedIn={onSignedIn} onSent={(to) => setStep({ email: to, sent: true })} />
+    <EmailStep
+      email={step.email}
+      lead={lead}
+      onSignedIn={onSignedIn}
+      onSent={(to) => setStep({ email: to, sent: true })}
+    />
   );
 }
 
@@ -45,11 +50,7 @@ function EmailStep({ email, lead, onSignedIn, onSent }: EmailProps): ReactElemen
   });
 
   return (
-    <WelcomeCard
-      title="Sign in"
-      lead={lead}
-      footnote="New here? The same code creates your account."
-    >
+    <WelcomeCard title="Sign in" lead={lead} footnote="New here? The same code creates your account.">
       {expired ? (
         <Notice tone="amber" message="Your session has ended. Sign in again: your cart and drafts are kept." />
       ) : null}
@@ -70,12 +71,22 @@ function EmailStep({ email, lead, onSignedIn, onSent }: EmailProps): ReactElemen
       <Button label={start.isPending ? "Sending…" : "Send code"} busy={start.isPending} onPress={handleSubmit} />
       <View style={styles.or}>
         <Divider style={styles.rule} />
-        <Text variant="small" tone="faint">or</Text>
+        <Text variant="small" tone="faint">
+          or
+        </Text>
         <Divider style={styles.rule} />
       </View>
-      <Button label="Sign in with a passkey" icon="key" variant="wash" busy={passkey.isPending} onPress={passkey.mutate} />
+      <Button
+        label="Sign in with a passkey"
+        icon="key"
+        variant="wash"
+        busy={passkey.isPending}
+        onPress={passkey.mutate}
+      />
       <WriteError error={passkey.error} onRetry={passkey.mutate} />
-      {passkey.data === null ? <Notice message="No passkey was used. Sign in with a code, then add one in Account." /> : null}
+      {passkey.data === null ? (
+        <Notice message="No passkey was used. Sign in with a code, then add one in Account." />
+      ) : null}
     </WelcomeCard>
   );
 }

@@ -30,7 +30,9 @@ export async function presentPasskey(): Promise<SignedIn | null> {
 /** False when the user backs out. */
 export async function registerPasskey(as?: Identity): Promise<boolean> {
   const options: object = await request(api.newPasskeyOptions, { as });
-  const credential = await startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON }).catch(nullIfDeclined);
+  const credential = await startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON }).catch(
+    nullIfDeclined,
+  );
   if (credential) {
     await request(api.addPasskey, { body: { credential: { ...credential } }, as });
   }

@@ -16,11 +16,7 @@ export function NeedsReplyLink(): ReactElement {
   const detail = count === undefined ? "Customers' questions" : count ? waiting : "Nobody is waiting";
   const hue = hues[count ? "amber" : "grey"];
   return (
-    <Card
-      padding={12}
-      onPress={() => router.push("/needs-reply")}
-      style={styles.card}
-    >
+    <Card padding={12} onPress={() => router.push("/needs-reply")} style={styles.card}>
       <View aria-hidden style={[styles.tile, { backgroundColor: hue.wash, borderColor: hue.border }]}>
         {count ? (
           <Text variant="leadBold" tone="amber" maxFontSizeMultiplier={1.2}>

@@ -17,7 +17,9 @@ export function Timeline({ events }: { events: OrderEvent[] }): ReactElement {
           return (
             <View key={id} role="listitem" style={styles.event}>
               <View style={styles.rail}>
-                <View style={[styles.dot, latest && { backgroundColor: hues[tone].ink, borderColor: hues[tone].border }]} />
+                <View
+                  style={[styles.dot, latest && { backgroundColor: hues[tone].ink, borderColor: hues[tone].border }]}
+                />
                 {latest ? null : <View style={styles.stem} />}
               </View>
               <View style={[styles.words, !latest && styles.spaced]}>

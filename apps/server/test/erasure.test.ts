@@ -42,7 +42,7 @@ test("afterwards the e-mail, name and avatar are in no table or file, and orders
   await buyer.call(api.addFavorite, { params: { productId: product.id } });
   await buyer.call(api.recordView, { params: product });
   await supplier.call(api.invite, { body: { email: buyer.email, role: "staff" } });
-  const writeMail = createMailer(server.settings, server.newWork().log);
+  const writeMail = createMailer(server.settings);
   for (const recipient of [buyer.email, customer.email]) {
     await writeMail({ recipient, subject: "Hello", body: "" });
   }

@@ -23,7 +23,12 @@ import { sendNextMail } from "./platform/outbox";
 import type { Settings } from "./platform/settings";
 import { startWork, type Services, type Work } from "./platform/work";
 
-export type ServerOptions = EngineOptions & { clock?: Clock; sendMail?: Mailer };
+export type ServerOptions = EngineOptions & {
+  clock?: Clock;
+  sendMail?: Mailer;
+  /** How often to look for due chores. Tests that move the clock choose the moment themselves. */
+  chorePollMs?: number;
+};
 
 export type LarderServer = {
   app: FastifyInstance;
@@ -54,7 +59,7 @@ export async function createServer(settings: Settings, options: ServerOptions = 
   function newWork(): Work {
     return startWork(services);
   }
-  const loops = startLoops(services);
+  const loops = startLoops(services, options.chorePollMs ?? minute);
 
   await describeApi(app);
   await serveWebApp(app);
@@ -84,7 +89,7 @@ export async function createServer(settings: Settings, options: ServerOptions = 
   };
 }
 
-function startLoops(services: Services): LarderServer["loops"] {
+function startLoops(services: Services, chorePollMs: number): LarderServer["loops"] {
   const jobs = modules.flatMap((module) => module.jobs ?? []);
   const chores = [
     ...modules.flatMap((module) => module.chores ?? []),
@@ -100,6 +105,6 @@ function startLoops(services: Services): LarderServer["loops"] {
   return {
     jobs: startLoop(() => runNextJob(startWork(services), jobs), 2 * second, services.log),
     mail: startLoop(() => sendNextMail(startWork(services)), 2 * second, services.log),
-    chores: startLoop(runDueChores, minute, services.log),
+    chores: startLoop(runDueChores, chorePollMs, services.log),
   };
 }

@@ -63,7 +63,6 @@ describe("products", () => {
   test("a bulk save adds and changes in a few statements, and only the supplier's own", async () => {
     const { supplier, chef, product, ofSupplier } = await market();
     const names = Array.from({ length: 900 }, (_, n) => `Tin ${n}`);
-    await server.runChores();
     const one = await server.countStatements(() => shelve(server, supplier, ["Tin"]));
     expect(await server.countStatements(() => shelve(server, supplier, names))).toBe(one);
     await saveProducts(server.newWork(), supplier.companyId, [{ id: product.id, name: "Camembert", sku: undefined }]);

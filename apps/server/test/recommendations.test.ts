@@ -247,8 +247,6 @@ describe("paging", () => {
     for (const limit of [1, 2, 3, 7, 23, 24]) {
       expect(await chef.all(api.listRecommendations, { query: { limit } })).toEqual(whole);
     }
-    // The chores that fell due as the clock skipped would otherwise be counted.
-    await server.runChores();
     expect(await server.countStatements(() => row(chef, 1))).toBe(await server.countStatements(() => row(chef, 100)));
   });
 

@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, inject } from "vitest";
+import { day } from "../src/platform/clock";
 import type { Mail } from "../src/platform/mailer";
 import { readSettings } from "../src/platform/settings";
 import { createServer } from "../src/server";
@@ -34,6 +35,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
   const now = () => new Date((frozenAt ?? Date.now()) + skippedMs).toISOString();
   const server = await createServer(settings, {
     clock: now,
+    chorePollMs: day,
     sendMail: async (mail) => void mails.push(mail),
     onStatement: (text) => statements.push(text),
   });
@@ -74,7 +76,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
       await settle();
       statements.length = 0;
       await run();
-      return statements.filter((text) => !/skip locked|"chores"/.test(text)).length;
+      return statements.filter((text) => !/skip locked/.test(text)).length;
     },
   };
 }

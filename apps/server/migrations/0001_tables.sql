@@ -427,7 +427,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_companies_id_fk" FOR
 ALTER TABLE "dismissals" ADD CONSTRAINT "dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_views" ADD CONSTRAINT "product_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_recommendations" ADD CONSTRAINT "sent_recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "companies_type_name_id_index" ON "companies" USING btree ("type","name","id");--> statement-breakpoint
+CREATE INDEX "suppliers_by_name" ON "companies" USING btree (lower("name"),"id") WHERE "companies"."type" = 'supplier' and "companies"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "invitations_company_id_created_at_id_index" ON "invitations" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_one_pending" ON "invitations" USING btree ("company_id","email") WHERE "invitations"."status" = 'pending';--> statement-breakpoint

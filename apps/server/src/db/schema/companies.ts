@@ -23,7 +23,11 @@ export const companies = pgTable(
     /** Set when its last member is erased. A closed company is listed nowhere, but its orders stay. */
     closedAt: instant(),
   },
-  (table) => [index().on(table.type, table.name, table.id)],
+  (table) => [
+    index("suppliers_by_name")
+      .on(sql`lower(${table.name})`, table.id)
+      .where(sql`${table.type} = 'supplier' and ${table.closedAt} is null`),
+  ],
 );
 
 export const memberships = pgTable(

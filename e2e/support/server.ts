@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { cp, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
@@ -11,9 +11,12 @@ export { fileForm } from "../../apps/server/test/client";
 
 export type ServerPlace = { url: string; dataDir: string };
 
-/** Starts the built server on a free port, with an empty data folder. */
-export async function startServer(root: string) {
+/** Starts the built server on a free port, with an empty data folder or with a copy of `seedDir`. */
+export async function startServer(root: string, seedDir?: string) {
   const dataDir = await mkdtemp(path.join(tmpdir(), "larder-app-test-"));
+  if (seedDir) {
+    await cp(seedDir, dataDir, { recursive: true, filter: (file) => file !== path.join(seedDir, "mail") });
+  }
   const child = spawn(process.execPath, [path.join(root, "dist/server/larder.js")], {
     env: { PORT: "0", DATA_DIR: dataDir, SIGN_IN_STARTS_PER_MINUTE: "100000", REQUESTS_PER_MINUTE: "100000" },
     stdio: ["ignore", "pipe", "inherit"],

@@ -35,9 +35,19 @@
       [tabindex="-1"]:focus-visible {
         outline: none;
       }
-      [role="switch"], [role="radio"], [role="checkbox"], [role="tab"] { -webkit-user-select: none; user-select: none; }
-[data-glyphs]::before {
+      [role="switch"],
+      [role="radio"],
+      [role="checkbox"],
+      [role="tab"] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
+      [data-glyphs]::before {
         content: attr(data-glyphs);
+      }
+      /* A long text grows its field, as it does on a phone. */
+      textarea {
+        field-sizing: content;
       }
       /* Safari on a phone zooms in on any smaller field. */
       @supports (-webkit-touch-callout: none) {

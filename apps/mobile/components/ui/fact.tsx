@@ -10,7 +10,9 @@ type Props = { icon: IconName; label: string; value: string };
 export function Fact({ icon, label, value }: Props): ReactElement {
   return (
     <View style={styles.fact}>
-      <Icon name={icon} size={16} tone="faint" />
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} tone="faint" />
+      </View>
       <View style={styles.words}>
         <Text variant="small" tone="second">
           {label}
@@ -24,6 +26,8 @@ export function Fact({ icon, label, value }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: "row", alignItems: "center", gap: space.md },
+  fact: { flexDirection: "row", gap: space.md },
+  // Level with the first two lines, however long the value runs.
+  icon: { paddingTop: 10 },
   words: { flex: 1 },
 });

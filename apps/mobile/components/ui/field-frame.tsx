@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { space } from "@/src/lib/theme";
+import { colors, radii, space } from "@/src/lib/theme";
 import { Text } from "./text";
 
 export type FieldFrameProps = {
@@ -21,7 +21,9 @@ export function FieldFrame(props: Props): ReactElement {
   return (
     <View style={style}>
       {hideLabel ? null : (
-        <View aria-hidden style={styles.label}><FieldLabel label={label} required={required} /></View>
+        <View aria-hidden style={styles.label}>
+          <FieldLabel label={label} required={required} />
+        </View>
       )}
       {children}
       {error || help || counter ? (
@@ -58,6 +60,20 @@ export function FieldLabel({ label, required }: Pick<FieldFrameProps, "label" | 
     </Text>
   );
 }
+
+/** The outline of anything that is typed in or picked. */
+export const fieldLooks = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderField,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.blue, boxShadow: `0 0 0 3px ${colors.blueBorder}` },
+  invalid: { borderColor: colors.red },
+});
 
 const styles = StyleSheet.create({
   label: { marginBottom: space.sm },

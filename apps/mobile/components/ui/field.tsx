@@ -2,8 +2,8 @@ import { characterCount } from "@larder/contract";
 import { useId, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useInputFocus } from "@/hooks/use-input-focus";
-import { colors, fonts, radii, sizes, space } from "@/src/lib/theme";
-import { FieldFrame, type FieldFrameProps } from "./field-frame";
+import { colors, fonts, sizes, space } from "@/src/lib/theme";
+import { FieldFrame, fieldLooks, type FieldFrameProps } from "./field-frame";
 import { Text } from "./text";
 
 export type FieldProps = FieldFrameProps &
@@ -28,7 +28,7 @@ export function Field(props: FieldProps): ReactElement {
     : undefined;
   return (
     <FieldFrame {...{ label, required, help, error, hideLabel, style, noteId, counter }}>
-      <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
+      <View style={[fieldLooks.box, focused && fieldLooks.focused, error ? fieldLooks.invalid : null]}>
         {prefix ? (
           <Text tone="second" style={styles.prefix}>
             {prefix}
@@ -53,16 +53,6 @@ export function Field(props: FieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.borderField,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.blue, boxShadow: `0 0 0 3px ${colors.blueBorder}` },
-  invalid: { borderColor: colors.red },
   prefix: { marginLeft: space.lg, marginRight: -space.sm },
   input: {
     flex: 1,

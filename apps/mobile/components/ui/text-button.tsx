@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.tap,
     alignSelf: "flex-start",
     justifyContent: "center",
-    paddingRight: space.md,
+    paddingRight: space.lg,
     borderRadius: radii.sm,
   },
 });

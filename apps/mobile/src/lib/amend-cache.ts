@@ -1,27 +1,9 @@
-import type { Answer, Route } from "@larder/contract";
-import { notifyManager, type InfiniteData, type Query } from "@tanstack/react-query";
-import { invalidateWhere, keyOf, queryClient, type Match } from "./query-client";
-
-type Change<R extends Route> = (answer: Answer<R>, page: number) => Answer<R>;
-
-function queriesOf<R extends Route>(route: R, match?: Match<R>): Query[] {
-  return queryClient.getQueryCache().findAll({ queryKey: keyOf(route, match) });
-}
+import type { Route } from "@larder/contract";
+import { notifyManager, type Query } from "@tanstack/react-query";
+import { invalidateWhere, queriesOf, rewrite, type Change, type Match } from "./query-client";
 
 function fetchOf(query: Query): Promise<unknown> | undefined {
   return query.state.fetchStatus === "fetching" ? query.promise : undefined;
-}
-
-function rewrite<R extends Route>({ queryKey, state: { data } }: Query, change: Change<R>): void {
-  if (data === undefined) {
-    return;
-  }
-  const list = queryKey[2] === "pages" ? (data as InfiniteData<Answer<R>>) : undefined;
-  const before = list?.pages ?? [data as Answer<R>];
-  const pages = before.map(change);
-  if (pages.some((page, index) => page !== before[index])) {
-    queryClient.setQueryData<unknown>(queryKey, list ? { ...list, pages } : pages[0]);
-  }
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Answer, Route } from "@larder/contract";
-import { QueryClient, type InfiniteData, type QueryKey } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from "@tanstack/react-query";
 import type { Input } from "./request";
 
 export const queryClient = new QueryClient({
@@ -58,22 +58,30 @@ export function cachedAnswers<R extends Route>(route: R, match?: Match<R>): Answ
   });
 }
 
-type Change<R extends Route> = (answer: Answer<R>, page: { index: number; last: boolean }) => Answer<R>;
+export type Change<R extends Route> = (answer: Answer<R>, page: number) => Answer<R>;
 
-/** Rewrites every cached answer of a route, page by page for lists. */
+export function queriesOf<R extends Route>(route: R, match?: Match<R>): Query[] {
+  return queryClient.getQueryCache().findAll({ queryKey: keyOf(route, match) });
+}
+
+/** Rewrites one query's answer, page by page for a list. */
+export function rewrite<R extends Route>({ queryKey, state: { data } }: Query, change: Change<R>): void {
+  if (data === undefined) {
+    return;
+  }
+  const list = queryKey[2] === "pages" ? (data as InfiniteData<Answer<R>>) : undefined;
+  const before = list?.pages ?? [data as Answer<R>];
+  const pages = before.map(change);
+  if (pages.some((page, index) => page !== before[index])) {
+    queryClient.setQueryData<unknown>(queryKey, list ? { ...list, pages } : pages[0]);
+  }
+}
+
+/** Rewrites every cached answer of a route, once. `amendCached` also reaches answers that are on their way. */
 export function updateCached<R extends Route>(route: R, change: Change<R>, match?: Match<R>): void {
-  const changeOne = (answer: Answer<R>): Answer<R> => change(answer, { index: 0, last: true });
-  queryClient.setQueriesData<Answer<R>>({ queryKey: keyOf(route, match, "one") }, (answer) =>
-    answer === undefined ? undefined : changeOne(answer),
-  );
-  queryClient.setQueriesData<InfiniteData<Answer<R>>>(
-    { queryKey: keyOf(route, match, "pages") },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index, all) => change(page, { index, last: index === all.length - 1 })),
-      },
-  );
+  for (const query of queriesOf(route, match)) {
+    rewrite(query, change);
+  }
 }
 
 /** Rewrites the rows of a list route wherever they are cached. Return null to drop a row. */

@@ -18,8 +18,13 @@ export function AccountScreen(): ReactElement {
       <BackRow />
       <PageHeading overline="Settings" title="Account" detail={user.email} />
       <NameCard />
-      <Card padding={12}>
-        <Row icon="bell" title="Notification settings" detail="Choose what you hear about" onPress={() => router.push("/account/notifications")} />
+      <Card padding={20} style={{ paddingVertical: 8 }}>
+        <Row
+          icon="bell"
+          title="Notification settings"
+          detail="Choose what you hear about"
+          onPress={() => router.push("/account/notifications")}
+        />
       </Card>
       <PasskeysCard />
       <LeaveButton />

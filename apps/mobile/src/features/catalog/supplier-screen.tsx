@@ -1,14 +1,14 @@
 import { api, type Supplier } from "@larder/contract";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Linking, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 import { TopBarSlot } from "@/components/layout/top-bar";
 import { BackRow } from "@/components/ui/back-row";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact } from "@/components/ui/fact";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { PagedList } from "@/components/ui/paged-list";
+import { PhoneFact } from "@/components/ui/phone-fact";
 import { SearchField } from "@/components/ui/search-field";
 import { Empty, QueryPlaceholder } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
@@ -138,19 +138,9 @@ function SupplierAbout({ supplier, header }: PartProps): ReactElement {
       <Card padding={20} gap={16}>
         {supplier.description ? <Text selectable>{supplier.description}</Text> : null}
         <Fact icon="map-pin" label="Address" value={supplier.address} />
-        <View style={styles.phone}>
-          <View style={styles.number}>
-            <Fact icon="phone" label="Phone" value={supplier.phone} />
-          </View>
-          <Button label="Call" variant="wash" size="sm" onPress={() => void Linking.openURL(`tel:${supplier.phone}`)} />
-        </View>
+        <PhoneFact phone={supplier.phone} />
         <Fact icon="file-text" label="VAT number" value={supplier.vatNumber} />
       </Card>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  phone: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  number: { flex: 1 },
-});

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
+import { FieldFrame, fieldLooks, type FieldFrameProps } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -29,7 +29,7 @@ export function PictureField({ value, onChange, onBusyChange, ...frame }: Props)
   return (
     <FieldFrame {...frame} error={problem === "failed" ? unreadablePicture : frame.error}>
       <View style={styles.stack}>
-        <View style={styles.box}>
+        <View style={fieldLooks.box}>
           <Pressable
             role="button"
             aria-label={action}
@@ -69,14 +69,6 @@ export function PictureField({ value, onChange, onBusyChange, ...frame }: Props)
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
-  box: {
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.borderField,
-    backgroundColor: colors.card,
-  },
   main: {
     flex: 1,
     flexDirection: "row",

@@ -24,7 +24,7 @@ function addToList(arrived: Notification): void {
   const known = cachedAnswers(api.listNotifications).some(({ items }) =>
     items.some(({ id, read }) => id === arrived.id && !read),
   );
-  updateCached(api.listNotifications, (page, { index }) => ({
+  updateCached(api.listNotifications, (page, index) => ({
     ...page,
     items: [...(index === 0 ? [arrived] : []), ...page.items.filter(({ id }) => id !== arrived.id)],
     unreadCount: Math.min(page.unreadCount + (known ? 0 : 1), limits.badgeCount),
@@ -67,7 +67,7 @@ export async function markRead(id?: string): Promise<void> {
   try {
     await (id ? request(api.markNotificationRead, { params: { id } }) : request(api.markAllNotificationsRead));
   } catch (error) {
-    updateCached(api.listNotifications, (page, { index }) => before[index] ?? page);
+    updateCached(api.listNotifications, (page, index) => before[index] ?? page);
     if (!id) {
       showFailure(error);
     }

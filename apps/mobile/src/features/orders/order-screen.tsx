@@ -8,6 +8,7 @@ import { Fact } from "@/components/ui/fact";
 import { Notice } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
 import { PageHeading } from "@/components/ui/page-heading";
+import { PhoneFact } from "@/components/ui/phone-fact";
 import { QueryPlaceholder } from "@/components/ui/states";
 import { CartButton } from "@/src/features/cart";
 import { useActing } from "@/src/features/session";
@@ -81,7 +82,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <OrderLines order={order} />
       <Timeline events={order.events} />
       <Card title={isCustomer ? "Supplier" : "Customer"} gap={12}>
-        <Fact icon="phone" label="Phone" value={other.phone} />
+        <PhoneFact phone={other.phone} />
         <Fact icon="file-text" label="VAT number" value={other.vatNumber} />
       </Card>
     </>

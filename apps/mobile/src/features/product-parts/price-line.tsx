@@ -13,15 +13,18 @@ type Props = {
 
 /** The price of one pack, then the price per kg or litre for goods that are weighed or measured. */
 export function PriceLine({ product, variant = "leadBold", stacked }: Props): ReactElement {
+  const price = formatMoney(product.priceCents);
+  // A pack of one kg or litre would show its price twice, so it says only "per kg".
   const perBase = formatBasePrice(product);
+  const repeats = perBase?.startsWith(`${price}/`);
   return (
     <View style={stacked ? undefined : styles.line}>
       <Text variant={variant} style={styles.figures}>
-        {formatMoney(product.priceCents)}
+        {price}
       </Text>
       {perBase ? (
         <Text variant="small" tone="second" style={styles.figures}>
-          {perBase}
+          {repeats ? `per ${perBase.slice(price.length + 1)}` : perBase}
         </Text>
       ) : null}
     </View>

@@ -14,7 +14,13 @@ export function AudienceLine({ private: isPrivate, supplierName, customerName, s
   return (
     <View style={[styles.line, style]}>
       <Icon name={isPrivate ? "lock" : "users"} size={13} tone={tone} />
-      <Text variant={isPrivate ? "smallBold" : "small"} tone={tone} numberOfLines={2} style={styles.words}>
+      <Text
+        variant={isPrivate ? "smallBold" : "small"}
+        tone={tone}
+        numberOfLines={4}
+        maxFontSizeMultiplier={1.4}
+        style={styles.words}
+      >
         {isPrivate ? `Private with ${isSupplier ? customerName : supplierName}` : open}
       </Text>
     </View>

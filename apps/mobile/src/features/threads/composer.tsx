@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View, type TextInput } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { PageFooter } from "@/components/ui/page";
+import { onSpaceKey } from "@/components/ui/space-key";
 import { Text } from "@/components/ui/text";
 import { useActing } from "@/src/features/session";
 import { pressedLooks, radii, sizes, space } from "@/src/lib/theme";
@@ -65,7 +66,11 @@ export function Composer(props: Props): ReactElement | null {
           <AudienceLine private={isPrivate} supplierName={supplierName} customerName={aim?.customerName} />
         </View>
         {privateAim ? (
-          <PrivacyToggle label="Privately" on={isPrivate} onToggle={() => changeCommentDraft(slot, { aim: isPrivate ? null : privateAim })} />
+          <PrivacyToggle
+            label="Privately"
+            on={isPrivate}
+            onToggle={() => changeCommentDraft(slot, { aim: isPrivate ? null : privateAim })}
+          />
         ) : null}
         {draft.aim || onClose ? (
           <IconButton
@@ -78,7 +83,11 @@ export function Composer(props: Props): ReactElement | null {
           />
         ) : null}
         {!aim && !isQuestion && isCustomer ? (
-          <PrivacyToggle label="Only the supplier" on={isPrivate} onToggle={() => changeCommentDraft(slot, { onlySupplier: !isPrivate })} />
+          <PrivacyToggle
+            label="Only the supplier"
+            on={isPrivate}
+            onToggle={() => changeCommentDraft(slot, { onlySupplier: !isPrivate })}
+          />
         ) : null}
       </View>
       <View style={styles.entry}>
@@ -109,6 +118,7 @@ function PrivacyToggle({ label, on, onToggle }: { label: string; on: boolean; on
       aria-checked={on}
       aria-label={label}
       onPress={onToggle}
+      {...onSpaceKey(onToggle)}
       style={({ pressed }) => [styles.toggle, styles.tall, pressed && pressedLooks.row]}
     >
       <Icon name={on ? "check-square" : "square"} size={16} tone={tone} />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+import { fieldLooks } from "@/components/ui/field-frame";
 import { Text } from "@/components/ui/text";
 import { colors, fonts, radii, space } from "@/src/lib/theme";
 
@@ -12,11 +13,11 @@ type Props = {
   ref?: Ref<TextInput>;
 };
 
-/** One line that grows to five. A browser's textarea does not grow by itself, so an unseen copy of the text sizes it. */
+/** One line that grows to five. Not every browser grows a textarea, so an unseen copy of the text sizes it. */
 export function GrowingInput({ label, invalid, ...input }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View style={[fieldLooks.box, styles.box, focused && fieldLooks.focused, invalid && fieldLooks.invalid]}>
       <View aria-hidden style={styles.padded}>
         <Text numberOfLines={5} style={styles.unseen}>{`${input.value}\u200b`}</Text>
       </View>
@@ -37,17 +38,16 @@ export function GrowingInput({ label, invalid, ...input }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flex: 1,
-    overflow: "hidden",
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.borderField,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.blue, boxShadow: `0 0 0 3px ${colors.blueBorder}` },
-  invalid: { borderColor: colors.red },
+  box: { flex: 1, flexDirection: "column", alignItems: "stretch", overflow: "hidden", borderRadius: radii.xl },
   padded: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.md },
   unseen: { opacity: 0 },
-  input: { ...fonts.body, position: "absolute", inset: 0, color: colors.text, textAlignVertical: "top" },
+  input: {
+    ...fonts.body,
+    position: "absolute",
+    inset: 0,
+    width: "100%",
+    height: "100%",
+    color: colors.text,
+    textAlignVertical: "top",
+  },
 });

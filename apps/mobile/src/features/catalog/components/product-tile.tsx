@@ -1,6 +1,6 @@
 import { packLabel, type Product } from "@larder/contract";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { PriceLine, ProductPicture } from "@/src/features/product-parts";
@@ -17,13 +17,19 @@ type Props = {
   corner?: ReactNode;
 };
 
-export const TILE_WIDTH = 164;
+const TILE_WIDTH = 164;
 const PICTURE_HEIGHT = 100;
+
+/** Tiles widen with large text, so that names and reasons stay whole. */
+export function useTileWidth(): number {
+  return TILE_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 1.5);
+}
 
 /** A product on a `Shelf`. */
 export function ProductTile({ product, reason, corner }: Props): ReactElement {
+  const width = useTileWidth();
   return (
-    <Card testID="product" padding={0} style={styles.tile}>
+    <Card testID="product" padding={0} style={{ width }}>
       <Pressable
         role="link"
         onPress={() => openProduct(product.id)}
@@ -57,7 +63,6 @@ export function ProductTile({ product, reason, corner }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_WIDTH },
   opener: { flexGrow: 1 },
   picture: { width: "100%", borderRadius: 0 },
   words: { flexGrow: 1, gap: 2, paddingHorizontal: space.md, paddingTop: 10 },

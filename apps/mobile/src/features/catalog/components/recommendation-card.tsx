@@ -9,12 +9,13 @@ import { TextButton } from "@/components/ui/text-button";
 import { colors, radii, space } from "@/src/lib/theme";
 import { useDismissal } from "../use-dismissal";
 import { ProductCard } from "./product-card";
-import { ProductTile, TILE_WIDTH } from "./product-tile";
+import { ProductTile, useTileWidth } from "./product-tile";
 
 export function RecommendationTile({ product, reason }: Recommendation): ReactElement {
   const [dismissed, setDismissed] = useDismissal(product.id);
+  const width = useTileWidth();
   if (dismissed) {
-    return <Dismissed product={product} onUndo={() => setDismissed(false)} style={styles.tile} />;
+    return <Dismissed product={product} onUndo={() => setDismissed(false)} style={{ width }} />;
   }
   const corner = (
     <IconButton icon="x" label={dismissLabel(product)} size="sm" tone="second" onPress={() => setDismissed(true)} />
@@ -84,5 +85,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.recessed,
   },
-  tile: { width: TILE_WIDTH },
 });

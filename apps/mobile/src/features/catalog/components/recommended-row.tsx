@@ -8,13 +8,14 @@ import { useOnline } from "@/src/lib/online";
 import { colors, radii, space } from "@/src/lib/theme";
 import { useApiQuery } from "@/src/lib/use-api";
 import { PRICE_NOTE } from "./price-note";
-import { TILE_WIDTH } from "./product-tile";
+import { useTileWidth } from "./product-tile";
 import { RecommendationTile } from "./recommendation-card";
 import { Shelf } from "./shelf";
 
 const TILES = 10;
 
 export function RecommendedRow(): ReactElement | null {
+  const width = useTileWidth();
   const online = useOnline();
   const query = useApiQuery(api.listRecommendations, { query: { limit: TILES } });
 
@@ -38,12 +39,12 @@ export function RecommendedRow(): ReactElement | null {
   return (
     <Shelf title="Recommended for you" detail={PRICE_NOTE} action={seeAll}>
       {query.data?.items.map((item) => <RecommendationTile key={item.product.id} {...item} />) ??
-        [0, 1].map((at) => <View key={at} style={styles.skeleton} />)}
+        [0, 1].map((at) => <View key={at} style={[styles.skeleton, { width }]} />)}
     </Shelf>
   );
 }
 
 const styles = StyleSheet.create({
   seeAll: { paddingHorizontal: space.sm, marginRight: -space.sm },
-  skeleton: { width: TILE_WIDTH, height: 290, borderRadius: radii.lg, backgroundColor: colors.recessed },
+  skeleton: { height: 290, borderRadius: radii.lg, backgroundColor: colors.recessed },
 });

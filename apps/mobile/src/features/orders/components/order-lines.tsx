@@ -1,6 +1,6 @@
 import { formatMoney, packLabel, type Order } from "@larder/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
@@ -8,7 +8,8 @@ import { space } from "@/src/lib/theme";
 
 export function OrderLines({ order: { lines, totalCents } }: { order: Order }): ReactElement {
   // One width for all, so that the names line up.
-  const minWidth = 18 + 9 * Math.max(...lines.map((line) => line.quantity.toLocaleString("en").length));
+  const digits = Math.max(...lines.map((line) => line.quantity.toLocaleString("en").length));
+  const minWidth = (18 + 9 * digits) * useWindowDimensions().fontScale;
   return (
     <Card title={lines.length === 1 ? "1 item" : `${lines.length} items`} gap={12}>
       {lines.map((line) => (

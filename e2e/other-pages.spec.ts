@@ -1,0 +1,47 @@
+import { market, say, stock } from "./support/feed-steps";
+import { button, expect, expectAccessible, field, shoot, test, text } from "./support/fixtures";
+
+test("a supplier's editors and empty pages are accessible", async ({ cast, open }) => {
+  const { dairy, post } = await market(cast);
+  const product = await stock(dairy);
+  const page = await open(dairy, "/products");
+  for (const [route, landmark] of [
+    [`/products/${product.id}`, button(page, "Edit product")],
+    [`/products/${product.id}/edit`, field(page, "Name")],
+    [`/posts/${post.id}/edit`, field(page, "Text")],
+    ["/company/new", text(page, "Set up your company")],
+    ["/barred-customers", text(page, "Nobody is barred")],
+    ["/no-such-page", text(page, "This page does not exist")],
+  ] as const) {
+    await page.goto(route);
+    await expect(landmark).toBeVisible();
+    await expectAccessible(page);
+  }
+});
+
+test("a comment's options are accessible, and Space makes a comment private", async ({ cast, open }) => {
+  const { chef, post } = await market(cast);
+  await say(chef, post, "How long were they aged?");
+  const page = await open(chef, `/posts/${post.id}`);
+  await page.getByRole("checkbox", { name: "Only the supplier" }).press("Space");
+  await expect(text(page, "Private with Alpine Dairy")).toBeVisible();
+
+  await button(page, "Options for the comment by Paolo Riva").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a pack of one kg shows its price once", async ({ cast, open }) => {
+  const { dairy, chef } = await market(cast);
+  const product = await stock(dairy, "Cultured butter", { unit: "kg", packSize: 1, priceCents: 1120 });
+  const page = await open(chef, `/products/${product.id}`);
+  await expect(text(page, "per kg")).toBeVisible();
+  await expect(text(page, "€11.20/kg")).toHaveCount(0);
+});
+
+test("a long post grows its field", async ({ cast, open }) => {
+  const page = await open(await cast.supplier(), "/posts/new");
+  await field(page, "Text").fill("The herd came down from the high pasture. ".repeat(20));
+  await expect.poll(() => field(page, "Text").evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+  await shoot(page, "editor-long");
+});

@@ -26,6 +26,7 @@ module.exports = {
   projects: [project("ios"), project("android")],
   globalSetup: "<rootDir>/test/start-server.js",
   globalTeardown: "<rootDir>/test/stop-server.js",
-  testTimeout: 120_000,
+  // On a cold cache, the first test waits while Babel compiles the whole app.
+  testTimeout: 300_000,
   maxWorkers: 2,
 };

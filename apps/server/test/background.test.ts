@@ -41,10 +41,10 @@ test("a chore runs once a turn, however many servers look", async () => {
   const chore = { name: "count", everyMs: hour, run: async () => void (runs += 1) };
   const look = () => Promise.all([1, 2, 3].map(() => runChoreIfDue(server.newWork(), chore)));
   await look();
-  server.skip(59 * minute);
+  server.advance(59 * minute);
   await look();
   expect(runs).toBe(1);
-  server.skip(minute);
+  server.advance(minute);
   await look();
   expect(runs).toBe(2);
 });

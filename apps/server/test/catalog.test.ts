@@ -18,7 +18,7 @@ describe("products", () => {
     const { product, edit } = await market();
     expect(product).toMatchObject({ ...plainProduct, active: true, inStock: true, sku: null, currency: "EUR" });
     await edit({ sku: "00731", description: "Soft" });
-    server.skip(1_000);
+    server.advance(1_000);
     const { body } = await edit({ priceCents: 1_300 });
     expect(body).toMatchObject({ priceCents: 1_300, sku: "00731", description: "Soft", createdAt: product.createdAt });
     expect(body.updatedAt > product.updatedAt).toBe(true);

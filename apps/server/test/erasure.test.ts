@@ -12,7 +12,7 @@ import { uploadImage } from "./uploads";
 const server = await startTestServer();
 
 async function pass(milliseconds) {
-  server.skip(milliseconds);
+  server.advance(milliseconds);
   await server.runChores();
 }
 

@@ -248,11 +248,11 @@ describe("keeping", () => {
     await setLogo(dairy, used.url);
     await mkdir(path.join(incoming, "upload-crashed"));
     await utimes(path.join(incoming, "upload-crashed"), 0, 0);
-    server.skip(6 * day);
+    server.advance(6 * day);
     await server.runChores();
     expect([await statusOf(unused.url), await readdir(incoming)]).toEqual([200, []]);
 
-    server.skip(2 * day);
+    server.advance(2 * day);
     await server.runChores();
     expect([await statusOf(used.url), await statusOf(unused.url)]).toEqual([200, 404]);
     expect((await setLogo(dairy, unused.url)).body.message).toMatch(/Upload it again/);

@@ -9,8 +9,8 @@ const server = await startTestServer();
 
 function setClock(moment: string) {
   const skipped = Date.parse(moment) - Date.parse(server.now());
-  server.skip(skipped);
-  onTestFinished(() => server.skip(-skipped));
+  server.advance(skipped);
+  onTestFinished(() => server.advance(-skipped));
 }
 
 describe("totals", () => {

@@ -189,7 +189,7 @@ test("a bad upload or layout is refused with the cause", async () => {
 test("an upload is forgotten after a day", async () => {
   const dairy = await server.supplier();
   const preview = await upload(dairy, springList);
-  server.skip(day + 1);
+  server.advance(day + 1);
   await server.runChores();
   expect(await dairy.attempt(api.confirmPriceList, confirmation(preview))).toMatchObject({
     status: 404,

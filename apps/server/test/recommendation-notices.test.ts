@@ -15,7 +15,7 @@ const { stock, follow, view } = shoppingOn(server);
 const titles = async (who) => (await who.all(api.listNotifications)).map((each) => each.title).reverse();
 
 async function nextDay() {
-  server.skip(day);
+  server.advance(day);
   await server.runChores();
 }
 
@@ -34,7 +34,7 @@ test("one a day, live, and never the same product twice", async () => {
     .toMatchObject([
       { category: "recommendation", body: "New from Hill Farm", targetType: "product", targetId: products[1].id },
     ]);
-  server.skip(23 * hour);
+  server.advance(23 * hour);
   await sendDailyRecommendations.run(server.newWork());
   expect(await titles(chef)).toHaveLength(1);
   await nextDay();
@@ -82,7 +82,7 @@ test("erasing removes one user's signals, and views lapse by themselves", async 
     [0, 0, 0],
     [1, 1, 1],
   ]);
-  server.skip(90 * day);
+  server.advance(90 * day);
   await nextDay();
   expect((await counts(staying))[0]).toBe(0);
 });

@@ -54,7 +54,7 @@ describe("the score", () => {
     await Promise.all([view(chef, edam), view(chef, edam)]);
     server.freeze(false);
     expect([await scores(chef), await scores(sous)]).toEqual([[12], [9]]);
-    server.skip(day);
+    server.advance(day);
     await view(chef, edam);
     expect(await scores(chef)).toEqual([13]);
   });
@@ -76,9 +76,9 @@ describe("the score", () => {
     const [dairy, chef] = [await server.supplier(), await server.customer()];
     const [brie, feta] = await stock(dairy, category("Cheese"), ["Brie", "Feta"]);
     await Promise.all([follow(chef, dairy), order(chef, brie), favorite(chef, feta), view(chef, feta)]);
-    server.skip(88 * day);
+    server.advance(88 * day);
     expect([await scores(chef), await names(chef)]).toEqual([[6], ["Feta"]]);
-    server.skip(3 * day);
+    server.advance(3 * day);
     expect([await scores(chef), await names(chef)]).toEqual([[], ["Feta"]]);
   });
 
@@ -133,7 +133,7 @@ describe("the order of the row", () => {
     const cheese = category("Cheese");
     const [old] = await stock(deli, cheese, ["Taken up long ago"]);
     await othersOrder(5, old);
-    server.skip(40 * day);
+    server.advance(40 * day);
     const [paired, rising, own] = await stock(deli, cheese, ["Paired", "Rising", "Burrata", "Newest"]);
     await othersOrder(3, own, paired);
     await othersOrder(4, rising);
@@ -218,7 +218,7 @@ describe("no rival's basket shows", () => {
     ]);
 
     await othersOrder(1, own, secret);
-    server.skip(11 * 60_000);
+    server.advance(11 * 60_000);
     await expect.poll(async () => (await row(chef))[0].reason).toBe("Often bought with Own");
   });
 });
@@ -235,7 +235,7 @@ describe("paging", () => {
     }
     await othersOrder(3, shelves[0][0], shelves[0][1], shelves[1][2]);
     await othersOrder(3, shelves[3][0], shelves[3][2], shelves[4][1]);
-    server.skip(11 * 60_000);
+    server.advance(11 * 60_000);
     await Promise.all([follow(chef, near), order(chef, shelves[0][0]), favorite(chef, shelves[4][0])]);
     await expect.poll(async () => (await row(chef))[0].reason).toMatch(/^Often/);
     return { chef, shelves, whole: await row(chef) };

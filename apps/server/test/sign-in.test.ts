@@ -29,9 +29,9 @@ describe("codes", () => {
 
   test("a code lasts 10 minutes", async () => {
     const [early, late] = [await askForCode(), await askForCode()];
-    server.skip(9 * minute);
+    server.advance(9 * minute);
     expect((await early.verify()).status).toBe(200);
-    server.skip(minute);
+    server.advance(minute);
     expect((await late.verify()).body.fields.code).toMatch(/expired/);
   });
 
@@ -46,7 +46,7 @@ describe("codes", () => {
     const body = { email: "eager@example.com" };
     const answers = await Promise.all(Array.from({ length: 7 }, () => stranger.attempt(api.startSignIn, { body })));
     expect(answers.map((each) => each.status).sort()).toEqual([200, 200, 200, 200, 200, 429, 429]);
-    server.skip(15 * minute);
+    server.advance(15 * minute);
     expect((await stranger.attempt(api.startSignIn, { body })).status).toBe(200);
   });
 
@@ -56,11 +56,11 @@ describe("codes", () => {
       await Promise.all(Array.from({ length: 20 }, guess));
       return (await (await askForCode(email)).verify()).body.message;
     }
-    server.skip(day);
+    server.advance(day);
     expect(await guessTwentyTimes()).toMatch(/20 wrong codes a day for one e-mail/);
     await guessTwentyTimes();
     expect(await guessTwentyTimes()).toMatch(/60 wrong codes a day from one network/);
-    server.skip(day);
+    server.advance(day);
     expect((await (await askForCode()).verify()).status).toBe(200);
   });
 
@@ -106,9 +106,9 @@ describe("sessions", () => {
 
   test("a session ends after 90 idle days, and use keeps it alive", async () => {
     const [busy, idle] = [await server.signIn(), await server.signIn()];
-    server.skip(89 * day);
+    server.advance(89 * day);
     await busy.call(api.getMe);
-    server.skip(2 * day);
+    server.advance(2 * day);
     expect([(await busy.attempt(api.getMe)).status, (await idle.attempt(api.getMe)).status]).toEqual([200, 401]);
   });
 
@@ -141,7 +141,7 @@ describe("the hand-off to a phone", () => {
 
   test("its code expires", async () => {
     const { finish } = await startHandoff();
-    server.skip(5 * minute);
+    server.advance(5 * minute);
     expect((await finish()).status).toBe(422);
   });
 });

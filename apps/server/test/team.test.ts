@@ -100,9 +100,9 @@ describe("invitations", () => {
   test("one expires after 7 days", async () => {
     const owner = await server.customer();
     const { guest, accept } = await invited(owner);
-    server.skip(7 * day - 60_000);
+    server.advance(7 * day - 60_000);
     expect(await guest.all(api.listOwnInvitations)).toHaveLength(1);
-    server.skip(60_000);
+    server.advance(60_000);
     expect((await accept()).body.message).toMatch(/has expired/);
     expect(await guest.all(api.listOwnInvitations)).toEqual([]);
     expect(await owner.all(api.listInvitations)).toMatchObject([{ status: "expired" }]);

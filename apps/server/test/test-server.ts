@@ -66,7 +66,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
     settle,
     newWork: server.newWork,
     app: server.app,
-    skip: (milliseconds: number) => void (skippedMs += milliseconds),
+    advance: (milliseconds: number) => void (skippedMs += milliseconds),
     /** Stops the clock, or with false lets it run again. */
     freeze: (frozen = true) => void (frozenAt = frozen ? Date.now() : undefined),
     /** Runs the chores that are due by the test clock. */
